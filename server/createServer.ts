@@ -1,0 +1,40 @@
+import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+
+import type { ServerConfig } from './config';
+import type { DeliveryStore } from './database/deliveryStore';
+import { handleError, rejectUnknownRoute } from './http/errors';
+import { registerSecurity } from './http/security';
+import type { Mailer } from './mail/mailer';
+import { registerWebApp } from './routes/webApp';
+
+export interface ServerDependencies {
+  config: ServerConfig;
+  deliveryStore: DeliveryStore;
+  mailer: Mailer;
+  /** The exported web app. Without it, only the API is served. */
+  webDirectory?: string;
+}
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Logs the route pattern and no client address: an app URL can hold a child's word. */
+function serializeRequest({ method, routeOptions }: FastifyRequest): Record<string, unknown> {
+  return { method, route: routeOptions.url };
+}
+
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { config, webDirectory } = dependencies;
+  const server = fastify({
+    logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest } },
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+  });
+  server.setErrorHandler(handleError);
+  await registerSecurity(server, config);
+
+  server.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+
+  if (webDirectory) await registerWebApp(server, webDirectory);
+  else server.setNotFoundHandler(rejectUnknownRoute);
+  return server;
+}

@@ -1,0 +1,27 @@
+import { createServer, type ServerDependencies } from './createServer';
+import { createSmtpMailer } from './mail/smtpMailer';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests in progress, then releases every dependency. */
+  close(): Promise<void>;
+}
+
+/** Creates the dependencies that are the same for every entry point, and listens. */
+export async function startServer(
+  options: Pick<ServerDependencies, 'config' | 'deliveryStore' | 'webDirectory'>,
+): Promise<RunningServer> {
+  const { config, deliveryStore } = options;
+  const server = await createServer({
+    ...options,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  });
+
+  return {
+    url: await server.listen({ host: config.HOST, port: config.PORT }),
+    async close() {
+      await server.close();
+      await deliveryStore.close();
+    },
+  };
+}
