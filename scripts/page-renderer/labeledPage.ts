@@ -1,0 +1,38 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { getUnion } from '../../src/lib/page/detection/boxes';
+import type { Box, Point, Size } from '../../src/lib/page/types';
+
+export const CHANNEL_COUNT = 3;
+
+export interface LabeledWord {
+  text: string;
+  /** Points that enclose the ink. Unlike a box, they stay tight when the page is warped. */
+  outline: Point[];
+}
+
+/** An RGB image with the position of every word on it. */
+export interface LabeledPage extends Size {
+  pixels: Uint8Array;
+  /** In reading order. */
+  lines: LabeledWord[][];
+}
+
+export function getBounds(outline: Point[]): Box {
+  return getUnion(
+    outline.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y), width: 0, height: 0 })),
+  );
+}
+
+export function getCorners({ x, y, width, height }: Box): Point[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function openImage({ pixels, width, height }: LabeledPage): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
+}
