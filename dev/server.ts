@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { MailDev } from 'maildev';
 
 import { parseConfig, serverConfigSchema } from '../server/config';
+import { createPostgresDeliveryStore } from '../server/database/postgresDeliveryStore';
 import { startServer } from '../server/startServer';
 import { createMemoryDeliveryStore } from './memoryDeliveryStore';
 
@@ -24,7 +25,10 @@ const config = parseConfig(serverConfigSchema, {
   SMTP_URL: `smtp://${LOOPBACK_HOST}:${smtp.getPort()}`,
   ...process.env,
 });
-const server = await startServer({ config, deliveryStore: createMemoryDeliveryStore() });
+const deliveryStore = process.env.DATABASE_URL
+  ? createPostgresDeliveryStore(process.env.DATABASE_URL)
+  : createMemoryDeliveryStore();
+const server = await startServer({ config, deliveryStore });
 
 closeWithGrace(async ({ err: error }) => {
   if (error) console.error(error);

@@ -28,7 +28,7 @@ export const serverConfigSchema = z.object({
   RECOGNITIONS_PER_MINUTE: rateLimitSchema.default(6000),
   MAIL_REQUESTS_PER_MINUTE: rateLimitSchema.default(1200),
   MAILS_PER_CLIENT_PER_HOUR: rateLimitSchema.default(500),
-  MAILS_PER_RECIPIENT_PER_HOUR: rateLimitSchema.default(105),
+  MAILS_PER_RECIPIENT_PER_HOUR: rateLimitSchema.default(120),
 });
 
 export const productionConfigSchema = serverConfigSchema.extend({

@@ -2,6 +2,7 @@ import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 
 import type { ServerConfig } from './config';
 import type { DeliveryStore } from './database/deliveryStore';
+import { registerPruning } from './database/pruning';
 import { handleError, rejectUnknownRoute } from './http/errors';
 import { registerSecurity } from './http/security';
 import type { Mailer } from './mail/mailer';
@@ -31,6 +32,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   });
   server.setErrorHandler(handleError);
   await registerSecurity(server, config);
+  registerPruning(server, dependencies.deliveryStore);
 
   server.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
 

@@ -14,7 +14,7 @@ export class HttpError extends Error {
 }
 
 /** Omits `message`: those of SMTP servers and parsers quote addresses and words. */
-function redactError(error: unknown): object | undefined {
+export function redactError(error: unknown): object | undefined {
   if (!(error instanceof Error)) return undefined;
   return {
     type: error.constructor.name,

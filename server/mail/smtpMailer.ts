@@ -7,9 +7,10 @@ import { MailError, RecipientRejectedError, type Mailer } from './mailer';
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
+/** Other 5xx replies to RCPT TO (530 log in first, 552 mailbox full) can clear before a retry. */
 const recipientRejectionSchema = z.object({
   command: z.literal('RCPT TO'),
-  responseCode: z.number().min(500),
+  responseCode: z.literal([501, 550, 551, 553, 554, 556]),
 });
 
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
