@@ -6,12 +6,15 @@ import { registerPruning } from './database/pruning';
 import { handleError, rejectUnknownRoute } from './http/errors';
 import { registerSecurity } from './http/security';
 import type { Mailer } from './mail/mailer';
+import type { RecognitionService } from './recognition/types';
+import { registerRecognizeRoute } from './routes/recognize';
 import { registerWebApp } from './routes/webApp';
 
 export interface ServerDependencies {
   config: ServerConfig;
   deliveryStore: DeliveryStore;
   mailer: Mailer;
+  recognitionService: RecognitionService;
   /** The exported web app. Without it, only the API is served. */
   webDirectory?: string;
 }
@@ -35,6 +38,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerPruning(server, dependencies.deliveryStore);
 
   server.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+  await registerRecognizeRoute(server, dependencies);
 
   if (webDirectory) await registerWebApp(server, webDirectory);
   else server.setNotFoundHandler(rejectUnknownRoute);

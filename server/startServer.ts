@@ -1,5 +1,6 @@
 import { createServer, type ServerDependencies } from './createServer';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { createRecognitionService } from './recognition/createRecognitionService';
 
 export interface RunningServer {
   url: string;
@@ -12,15 +13,18 @@ export async function startServer(
   options: Pick<ServerDependencies, 'config' | 'deliveryStore' | 'webDirectory'>,
 ): Promise<RunningServer> {
   const { config, deliveryStore } = options;
+  const recognitionService = await createRecognitionService();
   const server = await createServer({
     ...options,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    recognitionService,
   });
 
   return {
     url: await server.listen({ host: config.HOST, port: config.PORT }),
     async close() {
       await server.close();
+      await recognitionService.close();
       await deliveryStore.close();
     },
   };

@@ -10,3 +10,25 @@ export interface RecognitionService {
   recognizeWord(jpeg: Buffer, signal: AbortSignal): Promise<RecognitionResult>;
   close(): Promise<void>;
 }
+
+/** One channel in row-major order, from -1 (black) to 1 (white). */
+export interface GrayImage {
+  width: number;
+  height: number;
+  pixels: Float32Array;
+}
+
+/** A rectangle in image pixels, rotated clockwise about its center by `angle` radians. */
+export interface Region {
+  centerX: number;
+  centerY: number;
+  width: number;
+  height: number;
+  angle: number;
+}
+
+/** Runs one PP-OCRv4 model on `input` and returns its flattened output tensor. */
+export type RunModel = (task: {
+  model: 'detector' | 'recognizer';
+  input: GrayImage;
+}) => Promise<Float32Array>;
