@@ -89,3 +89,8 @@ export function getSounds(phonemes: readonly string[]): Sound[] {
   const symbols = phonemes.join(' ').match(/Y UW|\S+/g) ?? [];
   return symbols.flatMap((symbol) => SOUNDS_BY_PHONEME.get(symbol) ?? []);
 }
+
+/** Returns the name of the file in assets/sounds that holds the clip of `Sound.phoneme`. */
+export function getClipFileName(phoneme: string): string {
+  return `${phoneme.replace(' ', '').toLowerCase()}.wav`;
+}

@@ -1,7 +1,7 @@
 export type Utterance =
   /** Text that speech engines read correctly: a word, a checked respelling or a message. */
   | { kind: 'text'; text: string }
-  /** One sound unit: its ARPAbet phonemes, each voiced by its fixed string or its clip. */
+  /** One sound unit's ARPAbet phonemes: a fixed string or clip, or one blend of several (tion). */
   | { kind: 'phonemes'; phonemes: string[] }
   /** A syllable, onset or rime: ARPAbet phonemes voiced without a break. */
   | { kind: 'syllable'; phonemes: string[] }

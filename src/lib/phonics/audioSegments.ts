@@ -1,0 +1,58 @@
+import { getLetterNameText } from './letterNames';
+import { getSounds, isVowelPhoneme, type Sound } from './phonemes';
+import type { Utterance } from './speechOutput';
+import { findCheckedText } from './speechText';
+
+export type AudioSource = { kind: 'text'; text: string } | { kind: 'clip'; phoneme: string };
+
+/** Alternative sources of the same audio: each is tried only if the one before is unavailable. */
+export type AudioSegment = AudioSource[];
+
+function createTextSegment(text: string): AudioSegment {
+  return [{ kind: 'text', text }];
+}
+
+function createSoundSegment(sound: Sound, prefersClip: boolean): AudioSegment {
+  const clip: AudioSource = { kind: 'clip', phoneme: sound.phoneme };
+  const text: AudioSource = { kind: 'text', text: sound.speechText };
+  return prefersClip || sound.needsClip ? [clip, text] : [text, clip];
+}
+
+async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise<AudioSegment[]> {
+  const sounds = getSounds(phonemes);
+  if (sounds.length === 1) return [createSoundSegment(sounds[0], usePureSounds)];
+
+  // The text of a consonant cluster ends in "uh".
+  const allowsText = !usePureSounds || phonemes.some(isVowelPhoneme);
+  const text = allowsText ? await findCheckedText(phonemes) : null;
+  return text ? [createTextSegment(text)] : sounds.map((sound) => createSoundSegment(sound, true));
+}
+
+async function planWord(syllables: string[][]): Promise<AudioSegment[]> {
+  const wordText = await findCheckedText(syllables.flat());
+  if (wordText) return [createTextSegment(wordText)];
+
+  const texts = await Promise.all(syllables.map(findCheckedText));
+  if (texts.every(Boolean)) return [createTextSegment(texts.join(' '))];
+
+  const segments = await Promise.all(syllables.map((phonemes) => planPhonemes(phonemes, false)));
+  return segments.flat();
+}
+
+/** Returns the segments that voice `utterance` when played in succession. */
+export async function planAudioSegments(
+  utterance: Utterance,
+  usePureSounds: boolean,
+): Promise<AudioSegment[]> {
+  switch (utterance.kind) {
+    case 'text':
+      return [createTextSegment(utterance.text)];
+    case 'letterName':
+      return [createTextSegment(getLetterNameText(utterance.letter))];
+    case 'phonemes':
+    case 'syllable':
+      return planPhonemes(utterance.phonemes, usePureSounds);
+    case 'word':
+      return planWord(utterance.syllables);
+  }
+}
