@@ -7,7 +7,8 @@ const OUTPUT_DIRECTORY = 'dist/server';
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ['server/main.ts'],
+  entryPoints: ['server/main.ts', 'server/recognition/inferenceWorker.js'],
+  entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   // Dictionary shards stay separate files that load on demand.
