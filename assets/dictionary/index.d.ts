@@ -1,0 +1,8 @@
+// Declared apart from index.js so that tsc does not read the JSON files.
+type LoadLines = () => Promise<{ default: string[] }>;
+
+/** The packed entries, by the first letter of their lookup key. */
+export const shardLoaders: Record<string, LoadLines>;
+
+/** The words that may be suggested, commonest first. */
+export const loadCommonWords: LoadLines;

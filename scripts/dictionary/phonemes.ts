@@ -1,0 +1,33 @@
+/** Space-separated ARPAbet with a stress digit on each vowel, as in CMUdict: "R AE1 B IH0 T". */
+export type Phonemes = string;
+
+export function stripStress(phonemes: Phonemes): string {
+  return phonemes.replace(/\d/g, '');
+}
+
+export function countVowels(phonemes: Phonemes): number {
+  return phonemes.match(/\d/g)?.length ?? 0;
+}
+
+export function getFinalPhoneme(phonemes: Phonemes): string {
+  return phonemes.slice(phonemes.lastIndexOf(' ') + 1);
+}
+
+/**
+ * Returns a key that is equal for two transcriptions that differ only where CMUdict is
+ * inconsistent: stress, weak vowels, cot and caught, vowels before R, and doubled consonants.
+ */
+export function getComparisonKey(phonemes: Phonemes): string {
+  return stripStress(
+    phonemes
+      .replace(/ER0/g, 'R')
+      .replace(/[AI]H0 (?=[LR])/g, '')
+      .replace(/\b(HH (?=W)|(?<=UW\d )W )/g, ''),
+  )
+    .replace(/AH|IY/g, 'IH')
+    .replace(/AO|OW(?= R)/g, 'AA')
+    .replace(/AE R/g, 'EH R')
+    .replace(/UW R/g, 'UH R')
+    .replace(/NG (?=[KG])/g, 'N ')
+    .replace(/\b([^AEIOU ]+) \1\b/g, '$1');
+}

@@ -1,0 +1,14 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import type { Phonemes } from '../phonemes';
+
+const TABLE_URL = new URL('../tables/enginePronunciations.generated.json', import.meta.url);
+
+/** Returns the pronunciations on which espeak-ng and flite agree, for words that CMUdict lacks. */
+export function readEnginePronunciations(): Map<string, Phonemes> {
+  return new Map(Object.entries(JSON.parse(readFileSync(TABLE_URL, 'utf8'))));
+}
+
+export function writeEnginePronunciations(pronunciations: Map<string, Phonemes>): void {
+  writeFileSync(TABLE_URL, `${JSON.stringify(Object.fromEntries(pronunciations), null, 2)}\n`);
+}

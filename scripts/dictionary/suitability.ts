@@ -1,0 +1,22 @@
+import type { StoredEntry } from '../../src/lib/dictionary/packedEntry';
+import { loadPackageData } from './sources/packageFiles';
+import { EXCLUDED_LEMMAS, EXCLUDED_WORD_PATTERN, UNSUGGESTED_LEMMAS } from './tables/exclusions';
+
+const excludedLemmas = new Set(EXCLUDED_LEMMAS);
+const unsuggestedLemmas = new Set([
+  ...UNSUGGESTED_LEMMAS,
+  ...loadPackageData<string[]>('naughty-words/en.json'),
+]);
+
+function getKeys({ word, lemma }: StoredEntry): string[] {
+  return [word.toLowerCase(), lemma.toLowerCase()];
+}
+
+/** Returns true if `entry` is a slur or an obscenity, or an inflection of one. */
+export function isExcluded(entry: StoredEntry): boolean {
+  return getKeys(entry).some((key) => excludedLemmas.has(key) || EXCLUDED_WORD_PATTERN.test(key));
+}
+
+export function isSuggestible(entry: StoredEntry): boolean {
+  return !getKeys(entry).some((key) => unsuggestedLemmas.has(key));
+}

@@ -1,0 +1,51 @@
+import { hasVowelSound } from '../../../src/lib/dictionary/packedEntry';
+import type { SoundUnit } from '../../../src/lib/dictionary/types';
+import { alignWord } from '../alignment/alignWord';
+import { UNIT_COSTS } from '../alignment/correspondences';
+import { stripStress } from '../phonemes';
+import { restoreDroppedVowels, restoreWeakVowels } from '../pronunciation/carefulSpeech';
+import type { Analysis } from '../pronunciation/createAnalyzer';
+import { getHyphenationPoints } from './hyphenation';
+import { prepareUnits, type PositionedUnit } from './prepareUnits';
+import { splitSyllables } from './splitSyllables';
+
+const LONG_VOWEL_SPELLING = /^(a EY|e IY|[iy] AY|o OW|u (Y )?UW)\d$/;
+
+/** Returns the index of the silent e that makes the vowel of `syllable` long, or -1. */
+function findSplitDigraphEnd(syllable: PositionedUnit[]): number {
+  const vowelIndex = syllable.findIndex(hasVowelSound);
+  const vowel = syllable.at(vowelIndex);
+  if (!LONG_VOWEL_SPELLING.test(`${vowel?.grapheme} ${vowel?.phoneme}`)) return -1;
+  return syllable.findIndex(
+    ({ grapheme, phoneme }, index) => index > vowelIndex + 1 && grapheme === 'e' && phoneme === '',
+  );
+}
+
+function toSoundUnits(spelling: string, syllable: PositionedUnit[]): SoundUnit[] {
+  const splitDigraphEnd = findSplitDigraphEnd(syllable);
+  return syllable.map(({ grapheme, phoneme, offset, cost }, index) => ({
+    grapheme: spelling.slice(offset, offset + grapheme.length),
+    phoneme: stripStress(phoneme),
+    isPhonogram: grapheme.length > 1,
+    ...(index === splitDigraphEnd && { linkedUnitIndex: syllable.findIndex(hasVowelSound) }),
+    ...(cost >= UNIT_COSTS.irregular && phoneme !== '' && { isIrregular: true }),
+  }));
+}
+
+/** Returns the units of each syllable of `spelling`, or undefined if it cannot spell the sounds. */
+export function buildSoundUnits(
+  spelling: string,
+  { phonemes, boundaries }: Analysis,
+): SoundUnit[][] | undefined {
+  const word = spelling.toLowerCase();
+  let alignment = alignWord(word, phonemes, boundaries);
+  if (!alignment) return undefined;
+  const carefulPhonemes = restoreDroppedVowels(alignment, boundaries);
+  if (carefulPhonemes !== phonemes)
+    alignment = alignWord(word, carefulPhonemes, boundaries) ?? alignment;
+
+  const structure = { word, boundaries, hyphenationPoints: getHyphenationPoints(word) };
+  return splitSyllables(prepareUnits(alignment, structure), structure).map((syllable) =>
+    toSoundUnits(spelling, restoreWeakVowels(syllable, structure)),
+  );
+}

@@ -1,0 +1,116 @@
+import { hasVowelSound } from '../../../src/lib/dictionary/packedEntry';
+import type { AlignedUnit } from '../alignment/alignWord';
+
+/** A unit with the facts about its position that the syllable rules use. */
+export interface PositionedUnit extends AlignedUnit {
+  offset: number;
+  /** True for the second half of a doubled consonant. */
+  isRepeat?: boolean;
+}
+
+export interface WordStructure {
+  word: string;
+  boundaries: number[];
+  hyphenationPoints: number[];
+}
+
+/** Returns what replaces `units[index]`, or undefined to leave it. */
+type UnitRule = (
+  units: PositionedUnit[],
+  index: number,
+  structure: WordStructure,
+) => PositionedUnit[] | undefined;
+
+function splitUnit(
+  unit: PositionedUnit,
+  letterCount: number,
+  phonemes: [string, string],
+  isRepeat = false,
+): PositionedUnit[] {
+  return [
+    { ...unit, grapheme: unit.grapheme.slice(0, letterCount), phoneme: phonemes[0] },
+    {
+      ...unit,
+      grapheme: unit.grapheme.slice(letterCount),
+      phoneme: phonemes[1],
+      offset: unit.offset + letterCount,
+      isRepeat,
+    },
+  ];
+}
+
+function startsWithVowel(unit: PositionedUnit | undefined): boolean {
+  return /^[AEIOU]/.test(unit?.phoneme ?? '');
+}
+
+/** An r between two vowels starts the next syllable in a|round and sto|ry, but not in cam|er|a. */
+const splitVowelBeforeR: UnitRule = (units, index, { boundaries, hyphenationPoints }) => {
+  const [unit, next] = units.slice(index);
+  if (!/^[aeiouy]+r$/.test(unit.grapheme) || !startsWithVowel(next)) return undefined;
+  const rOffset = next.offset - 1;
+  const vowel = unit.phoneme.replace(/ER0$/, 'AH0').replace(/ R$/, '');
+  if (/ER|AW/.test(vowel) || boundaries.includes(next.offset)) return undefined;
+
+  const isWeak = vowel.endsWith('0');
+  const isPretonic =
+    isWeak && /[12]/.test(next.phoneme) && !units.slice(0, index).some(hasVowelSound);
+  const startsSyllable =
+    boundaries.includes(rOffset) ||
+    isPretonic ||
+    hyphenationPoints.includes(rOffset) ||
+    (!hyphenationPoints.includes(next.offset) &&
+      (isWeak ? !/^(er|our)$/.test(unit.grapheme) : /AO|UH|IH/.test(vowel)));
+  return startsSyllable
+    ? splitUnit(unit, rOffset - unit.offset, [vowel.replace('IH', 'IY'), 'R'])
+    : undefined;
+};
+
+/** The first r of a pair colors the vowel in hur|ry and star|ry; a weak vowel stays plain in ar|rive. */
+const splitDoubledR: UnitRule = (units, index, { boundaries }) => {
+  const [unit, next] = units.slice(index);
+  if (
+    !/^[aeiou]rr$/.test(unit.grapheme) ||
+    !startsWithVowel(next) ||
+    boundaries.includes(next.offset)
+  ) {
+    return undefined;
+  }
+  return unit.grapheme === 'arr' && unit.phoneme === 'ER0'
+    ? splitUnit(unit, 1, ['AH0', 'R'])
+    : splitUnit(unit, 2, [unit.phoneme, 'R'], true);
+};
+
+/** A doubled consonant between two vowel sounds belongs to both syllables: rab|bit, but call|ing. */
+const splitDoubledConsonant: UnitRule = (units, index, { boundaries }) => {
+  const unit = units[index];
+  const previous = units[index - 1];
+  const nextVowel = units.slice(index).find(hasVowelSound);
+  const isDoubled =
+    /^([^aeiou])\1|^cqu|^xc/.test(unit.grapheme) ||
+    (unit.grapheme === 'sc' && /(AE|AH|AA|EH|IH)[12]/.test(previous?.phoneme));
+  if (!isDoubled || !previous || !hasVowelSound(previous) || !nextVowel) return undefined;
+  const isSplitElsewhere = boundaries.some(
+    (offset) => offset >= unit.offset && offset <= nextVowel.offset && offset !== unit.offset + 1,
+  );
+  if (isSplitElsewhere) return undefined;
+  const phonemes: [string, string] =
+    unit.grapheme === 'xc' ? ['K S', 'S'] : [unit.phoneme.split(' ')[0], unit.phoneme];
+  return splitUnit(unit, 1, phonemes, true);
+};
+
+/** Cuts the units that straddle a syllable boundary, so that every boundary falls between units. */
+export function prepareUnits(
+  alignedUnits: AlignedUnit[],
+  structure: WordStructure,
+): PositionedUnit[] {
+  let endOffset = 0;
+  const positionedUnits = alignedUnits.map((unit): PositionedUnit => {
+    endOffset += unit.grapheme.length;
+    return { ...unit, offset: endOffset - unit.grapheme.length };
+  });
+  return [splitVowelBeforeR, splitDoubledR, splitDoubledConsonant].reduce(
+    (units, applyRule) =>
+      units.flatMap((unit, index) => applyRule(units, index, structure) ?? unit),
+    positionedUnits,
+  );
+}
