@@ -1,3 +1,4 @@
+import { createDictionary } from '../src/lib/dictionary/createDictionary';
 import { createServer, type ServerDependencies } from './createServer';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createRecognitionService } from './recognition/createRecognitionService';
@@ -16,6 +17,7 @@ export async function startServer(
   const recognitionService = await createRecognitionService();
   const server = await createServer({
     ...options,
+    dictionary: createDictionary(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     recognitionService,
   });

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { ReportRequest, ReportWord } from '../../src/lib/api/schemas';
 import type { Dictionary, DictionaryEntry } from '../../src/lib/dictionary/types';
 import { formatDateRange } from '../../src/lib/reports/dateRange';
@@ -39,7 +41,12 @@ export async function renderReportMail(
   dictionary: Dictionary,
 ): Promise<MailContent> {
   const words = report.words.toSorted((left, right) => right.count - left.count);
-  const wordEntries = await Promise.all(words.map((word) => findWordEntries(word, dictionary)));
+  const wordEntries: WordEntries[] = [];
+  for (const word of words) {
+    wordEntries.push(await findWordEntries(word, dictionary));
+    // Yields the event loop, so that a long report does not delay recognition.
+    await setImmediate();
+  }
 
   const view: ReportView = {
     title: report.studentName

@@ -19,16 +19,16 @@ const FOOTER =
 // Mail clients drop style sheets, so every style is inline. Marks are bold and underlined as well
 // as tinted because printers drop backgrounds.
 const STYLES = {
-  page: 'max-width:600px;margin:0 auto;padding:24px 16px;color:#1C1917;font:16px/1.45 -apple-system,Segoe UI,Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere',
-  title: 'margin:0;font-size:26px;font-weight:400;line-height:1.2',
-  subtitle: 'margin:4px 0 0;color:#666',
-  heading: 'margin:32px 0 8px;font-size:18px;break-after:avoid',
+  page: 'max-width:600px;margin:0 auto;padding:24px 10px;color:#1C1917;font:16px/1.45 -apple-system,Segoe UI,Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere',
+  title: 'margin:0 6px;font-size:26px;font-weight:400;line-height:1.2',
+  subtitle: 'margin:4px 6px 0;color:#666',
+  heading: 'margin:32px 6px 8px;font-size:18px;break-after:avoid',
   table: 'width:100%;border-collapse:collapse;text-align:left',
   row: 'border-top:1px solid #DDD;break-inside:avoid',
   note: 'color:#666;font-size:13px',
   mark: 'background:#FFE680;color:#1C1917;text-decoration:underline',
-  list: 'margin:0;columns:150px;line-height:1.7',
-  footer: 'margin:32px 0 0;color:#666;font-size:13px',
+  list: 'margin:0 6px;columns:180px;line-height:1.7',
+  footer: 'margin:32px 6px 0;color:#666;font-size:13px',
 };
 
 /** Handlebars escapes every `{{value}}` for HTML. */

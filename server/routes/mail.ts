@@ -4,7 +4,11 @@ import { z } from 'zod';
 import { missingWordRequestSchema, reportRequestSchema } from '../../src/lib/api/schemas';
 import type { Dictionary } from '../../src/lib/dictionary/types';
 import { HttpError } from '../http/errors';
-import { createMailDelivery, type MailDeliveryDependencies } from '../mail/mailDelivery';
+import {
+  createMailDelivery,
+  type MailDelivery,
+  type MailDeliveryDependencies,
+} from '../mail/mailDelivery';
 import { MailError, RecipientRejectedError } from '../mail/mailer';
 import { renderMissingWordMail } from '../mail/missingWordMail';
 import { renderReportMail } from '../mail/reportMail';
@@ -37,10 +41,10 @@ export function registerMailRoutes(
 
   server.post('/reports', routeOptions, async (request) => {
     const report = parseBody(reportRequestSchema, request.body);
-    const delivery = {
+    const delivery: MailDelivery = {
       idempotencyKey: `report:${report.jobId}`,
       recipient: report.email,
-      content: await renderReportMail(report, dictionary),
+      renderContent: () => renderReportMail(report, dictionary),
     };
     await deliverMail(delivery, request).catch((error: unknown) => {
       if (error instanceof RecipientRejectedError) throw new HttpError(400, error.message);
@@ -56,10 +60,10 @@ export function registerMailRoutes(
     }
 
     const word = body.word.toLowerCase().replace(/[‘’]/g, "'");
-    const delivery = {
+    const delivery: MailDelivery = {
       idempotencyKey: `missing-word:${word}`,
       recipient: config.MISSING_WORDS_EMAIL,
-      content: renderMissingWordMail(word),
+      renderContent: () => renderMissingWordMail(word),
     };
     await deliverMail(delivery, request).catch(rejectDelivery);
     return SENT_RESPONSE;
