@@ -33,6 +33,16 @@ export function getCorners({ x, y, width, height }: Box): Point[] {
   ];
 }
 
+/** Returns the lines of `page` with every outline point moved by `transform`. */
+export function transformLabels(
+  page: LabeledPage,
+  transform: (point: Point) => Point,
+): LabeledWord[][] {
+  return page.lines.map((words) =>
+    words.map(({ text, outline }) => ({ text, outline: outline.map(transform) })),
+  );
+}
+
 export function openImage({ pixels, width, height }: LabeledPage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }

@@ -1,6 +1,6 @@
 import { randomLcg, randomNormal } from 'd3-random';
 
-import { CHANNEL_COUNT, type LabeledPage, openImage } from './labeledPage';
+import { CHANNEL_COUNT, type LabeledPage, openImage, transformLabels } from './labeledPage';
 import { type Warp, warpPage } from './warpPage';
 
 export interface PhotoConditions extends Warp {
@@ -33,12 +33,7 @@ async function applyOptics(page: LabeledPage, conditions: PhotoConditions): Prom
   const image = openImage(page).resize(width, height, { fit: 'fill' });
   // sharp blurs after it resizes, and rejects a sigma under 0.3.
   if (blurSigma) image.blur({ sigma: Math.max(0.3, blurSigma * scale), minAmplitude: 0.02 });
-  const lines = page.lines.map((words) =>
-    words.map((word) => ({
-      ...word,
-      outline: word.outline.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
-    })),
-  );
+  const lines = transformLabels(page, ({ x, y }) => ({ x: x * scale, y: y * scale }));
   return { width, height, pixels: await image.raw().toBuffer(), lines };
 }
 

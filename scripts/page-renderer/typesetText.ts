@@ -16,6 +16,8 @@ export interface TextBlock extends Point {
   justifiedWidth?: number;
   /** Added after each glyph, in em. */
   letterSpacing?: number;
+  /** Factor on the font's word space. */
+  wordSpacing?: number;
 }
 
 export interface TypesetText {
@@ -23,18 +25,36 @@ export interface TypesetText {
   lines: LabeledWord[][];
 }
 
-type TextStyle = Pick<TextBlock, 'font' | 'fontSize' | 'letterSpacing'>;
+export type TextStyle = Pick<TextBlock, 'font' | 'fontSize' | 'letterSpacing' | 'wordSpacing'>;
 type TypesetWord = LabeledWord & { pathData: string };
 
 const INK_COLOR = '#2a2420';
 const MIN_JUSTIFIED_FILL = 0.75;
 
-export function measureText(
-  text: string,
-  { font, fontSize, letterSpacing = 0 }: TextStyle,
-): number {
+function measureText(text: string, { font, fontSize, letterSpacing = 0 }: TextStyle): number {
   const { advanceWidth, glyphs } = font.layout(text);
   return (advanceWidth / font.unitsPerEm + glyphs.length * letterSpacing) * fontSize;
+}
+
+function measureSpace(style: TextStyle): number {
+  return measureText(' ', style) * (style.wordSpacing ?? 1);
+}
+
+/** Breaks `text` into lines no wider than `maxWidth`, leaving out any word that is wider. */
+export function wrapText(text: string, maxWidth: number, style: TextStyle): string[] {
+  const lines: string[][] = [];
+  let lineWidth = Infinity;
+  for (const word of text.split(' ')) {
+    const wordWidth = measureText(word, style);
+    if (wordWidth > maxWidth) continue;
+    lineWidth += measureSpace(style) + wordWidth;
+    if (lineWidth > maxWidth) {
+      lines.push([]);
+      lineWidth = wordWidth;
+    }
+    lines[lines.length - 1].push(word);
+  }
+  return lines.map((words) => words.join(' '));
 }
 
 function typesetWord(text: string, origin: Point, style: TextStyle): TypesetWord {
@@ -57,9 +77,13 @@ function typesetLine(line: string, y: number, block: TextBlock): TypesetWord[] {
   const texts = line.split(' ');
   const widths = texts.map((text) => measureText(text, block));
   const spaceCount = texts.length - 1;
-  let spaceWidth = measureText(' ', block);
+  let spaceWidth = measureSpace(block);
   const lineWidth = widths.reduce((sum, width) => sum + width, spaceCount * spaceWidth);
-  if (block.justifiedWidth && lineWidth > MIN_JUSTIFIED_FILL * block.justifiedWidth) {
+  if (
+    block.justifiedWidth &&
+    spaceCount > 0 &&
+    lineWidth > MIN_JUSTIFIED_FILL * block.justifiedWidth
+  ) {
     spaceWidth += (block.justifiedWidth - lineWidth) / spaceCount;
   }
   let x = block.isCentered ? block.x - lineWidth / 2 : block.x;

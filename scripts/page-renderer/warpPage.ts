@@ -1,5 +1,11 @@
 import type { Point, Size } from '../../src/lib/page/types';
-import { CHANNEL_COUNT, getBounds, getCorners, type LabeledPage } from './labeledPage';
+import {
+  CHANNEL_COUNT,
+  getBounds,
+  getCorners,
+  type LabeledPage,
+  transformLabels,
+} from './labeledPage';
 
 export interface Warp {
   /** Clockwise rotation. */
@@ -67,11 +73,9 @@ export function warpPage(page: LabeledPage, warp: Warp): LabeledPage {
       }
     }
   }
-  const lines = page.lines.map((words) =>
-    words.map((word) => ({
-      ...word,
-      outline: word.outline.map(project).map(({ x, y }) => ({ x: x - left, y: y - top })),
-    })),
-  );
+  const lines = transformLabels(page, (point) => {
+    const { x, y } = project(point);
+    return { x: x - left, y: y - top };
+  });
   return { width, height, pixels, lines };
 }

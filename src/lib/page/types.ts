@@ -14,7 +14,7 @@ export interface Size {
 export interface Box extends Point, Size {}
 
 export interface WordBox {
-  /** Bounds of the word's ink, without padding. */
+  /** Bounds of the word's ink, extended to the full height of its line. */
   box: Box;
 }
 

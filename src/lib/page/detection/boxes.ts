@@ -1,4 +1,4 @@
-import type { Box } from '../types';
+import type { Box, Point } from '../types';
 
 export function getRight(box: Box): number {
   return box.x + box.width;
@@ -43,4 +43,8 @@ export function getOverlapY(first: Box, second: Box): number {
 
 export function getOverlapArea(first: Box, second: Box): number {
   return Math.max(0, getOverlapX(first, second)) * Math.max(0, getOverlapY(first, second));
+}
+
+export function getCenter(box: Box): Point {
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

@@ -1,0 +1,67 @@
+import type { Box, Point, Size, TextLine } from '../types';
+import { getBottom, getCenterX, getRight, getUnion } from './boxes';
+import { type Glyph, toLayerPoint } from './lines/glyphs';
+import { getBaselineY, type Segment } from './lines/segment';
+import { clamp, fitLine } from './statistics';
+
+export interface ImageSizes {
+  workingSize: Size;
+  pageSize: Size;
+}
+
+// Multiples of the ascent.
+const DESCENT = 0.32;
+const BODY_TOP = 1.15;
+const BODY_BOTTOM = -0.38;
+const SIDE_BEARING = 0.05;
+
+/** Returns the point at `elevation` ascents above the baseline, in pixels of the line's layer. */
+function getLayerPoint({ layer, baseline, ascent }: Segment, x: number, elevation: number): Point {
+  return toLayerPoint(layer, { x, y: getBaselineY(baseline, x) - elevation * ascent });
+}
+
+/** Returns the bounds of the word's ink and of its type body, so that "was" is as tall as "high". */
+function getWordBounds(glyphs: Glyph[], line: Segment): Box {
+  const ink = getUnion(glyphs);
+  const bearing = SIDE_BEARING * line.ascent;
+  const boxes: Box[] = glyphs.map((glyph) => glyph.component);
+  for (const edgeX of [ink.x - bearing, getRight(ink) + bearing]) {
+    for (const elevation of [BODY_TOP, BODY_BOTTOM]) {
+      const { x, y } = getLayerPoint(line, edgeX, elevation);
+      boxes.push({ x, y, width: 0, height: 0 });
+    }
+  }
+  return getUnion(boxes);
+}
+
+function toPageBox(box: Box, scale: Point, pageSize: Size): Box {
+  const x = clamp(Math.round(box.x * scale.x), 0, pageSize.width - 1);
+  const y = clamp(Math.round(box.y * scale.y), 0, pageSize.height - 1);
+  const right = clamp(Math.round(getRight(box) * scale.x), x + 1, pageSize.width);
+  const bottom = clamp(Math.round(getBottom(box) * scale.y), y + 1, pageSize.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Converts a line and the glyphs of its words to page pixels. */
+export function createTextLine(
+  line: Segment,
+  wordGlyphs: Glyph[][],
+  { workingSize, pageSize }: ImageSizes,
+): Omit<TextLine, 'blockIndex'> {
+  const scale = {
+    x: (line.layer.scale * pageSize.width) / workingSize.width,
+    y: (line.layer.scale * pageSize.height) / workingSize.height,
+  };
+  const words = wordGlyphs.map((glyphs) => ({
+    box: toPageBox(getWordBounds(glyphs, line), scale, pageSize),
+  }));
+  const box = getUnion(words.map((word) => word.box));
+  const descenderLine = line.baseline
+    .map(({ x }) => getLayerPoint(line, x, -DESCENT))
+    .map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y }));
+  const textHeight = ((1 + DESCENT) * line.ascent * pageSize.height) / workingSize.height;
+  // A word or two give a poor slope, so the page's skew is the prior.
+  const { slope } = fitLine(descenderLine, line.layer.sin / line.layer.cos, textHeight ** 2);
+  const bottomY = Math.max(...descenderLine.map(({ x, y }) => y + slope * (getCenterX(box) - x)));
+  return { box, words, slope, bottomY, textHeight };
+}
