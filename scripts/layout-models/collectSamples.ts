@@ -45,7 +45,7 @@ export async function collectSpaceSamples({
   const scheduler = createScheduler();
   const textSegments = segments
     .filter((_, index) => labels[index])
-    .map((segment) => ({ ...segment, score: 1 }));
+    .map((segment) => ({ ...segment, score: Infinity }));
   const lines = await removeDuplicates(await joinSegments(textSegments, scheduler), scheduler);
   const measuredLines = lines.map(measureLine);
   return measuredLines.flatMap((measuredLine) =>

@@ -76,11 +76,13 @@ function generateSentence(random: Random): string {
 }
 
 export function generateTextStyle(random: Random): TextStyle {
+  const font = random.getItem(FONTS);
+  const fontSpaceWidth = font.layout(' ').advanceWidth / font.unitsPerEm;
   return {
-    font: random.getItem(FONTS),
-    fontSize: random.getBoolean(0.85) ? random.getMagnitude(18, 62) : random.getMagnitude(60, 240),
-    letterSpacing: random.getBoolean(0.7) ? 0 : random.getNumber(-0.015, 0.09),
-    wordSpacing: random.getBoolean(0.6) ? 1 : random.getMagnitude(0.85, 1.8),
+    font,
+    fontSize: random.getBoolean(0.88) ? random.getMagnitude(17, 60) : random.getMagnitude(60, 240),
+    letterSpacing: random.getBoolean(0.75) ? 0 : random.getNumber(-0.02, 0.08),
+    wordSpacing: random.getBoolean(0.45) ? 1 : random.getMagnitude(0.18, 0.36) / Math.min(fontSpaceWidth, 0.35),
   };
 }
 
@@ -110,7 +112,7 @@ export function generateTextBlock(random: Random, region: Box, style: TextStyle)
   }
   const alignment = isCaption
     ? 'center'
-    : random.getItem(['left', 'left', 'center', 'justify', 'justify']);
+    : random.getItem(['left', 'left', 'center', 'justify']);
   const spareLineCount = Math.max(0, maxLineCount - lines.length);
   return {
     ...style,

@@ -1,4 +1,4 @@
-import { getCenter, getRight } from '../boxes';
+import { getCenter, getOverlapY, getRight } from '../boxes';
 import type { ScoredSegment } from '../classification/scoreSegments';
 import { getInkSimilarity } from '../lines/glyphs';
 import {
@@ -9,20 +9,33 @@ import {
   type Segment,
 } from '../lines/segment';
 import type { Scheduler } from '../scheduler';
-import { clamp, getSimilarity, getSum } from '../statistics';
+import { getSimilarity, getSum } from '../statistics';
 
+/** Above even odds, because real pictures are more varied than those of the training pages. */
+const MIN_TEXT_SCORE = 1.5;
 /** A doubtful segment, such as a lone "a", is text if it continues a segment that is. */
-const MIN_JOINED_SCORE = -2.5;
-const MIN_ASCENT_SIMILARITY = 0.55;
-const MIN_INK_SIMILARITY = 0.5;
+const MIN_DOUBTFUL_SCORE = -2;
+const MIN_ASCENT_SIMILARITY = 0.5;
+const MIN_TEXT_INK_SIMILARITY = 0.3;
+const MIN_DOUBTFUL_INK_SIMILARITY = 0.5;
 // Multiples of the ascent.
 const MAX_OVERLAP = 1.5;
+const MIN_GUTTER_WIDTH = 1.1;
 const MAX_UNSPANNED_GAP = 2.2;
 const MAX_SPANNED_GAP = 5;
 const MAX_MISALIGNMENT = 0.5;
+const MAX_CLOSE_MISALIGNMENT = 0.7;
+const PROBE_RADIUS = 0.3;
 const ADJACENT_ROW_DISTANCE = 3.5;
-const GUTTER_ROW_DISTANCE = 7;
-const MARGIN_TOLERANCE = 0.6;
+const GUTTER_ROW_DISTANCE = 10;
+
+function isText({ score }: ScoredSegment): boolean {
+  return score > MIN_TEXT_SCORE;
+}
+
+function getGap(left: Segment, right: Segment): number {
+  return (right.box.x - getRight(left.box)) / Math.max(left.ascent, right.ascent);
+}
 
 /** Returns the vertical offset between the facing ends of two segments. */
 function getMisalignment(left: Segment, right: Segment): number {
@@ -38,41 +51,45 @@ function getMisalignment(left: Segment, right: Segment): number {
   );
 }
 
-/** Tells a wide word space from a gutter, by whether the rows above and below cross it. */
+/**
+ * Tells a wide word space from a gutter, which stays open through the rows above and below and has
+ * those rows starting along its right side.
+ */
 function isWordSpace(left: Segment, right: Segment, textSegments: Segment[]): boolean {
+  const gap = getGap(left, right);
+  if (gap < MIN_GUTTER_WIDTH) return true;
   const ascent = Math.max(left.ascent, right.ascent);
-  const gapStart = getRight(left.box);
-  const gapEnd = right.box.x;
-  const y = getBaselineY(right.baseline, gapEnd);
-  const spannedSides = new Set<number>();
-  let marginRowCount = 0;
-  for (const { box, baseline, layer } of textSegments) {
-    if (layer !== left.layer) continue;
-    const offset = (getBaselineY(baseline, clamp(gapEnd, box.x, getRight(box))) - y) / ascent;
-    const distance = Math.abs(offset);
-    if (distance < 1 || distance > GUTTER_ROW_DISTANCE) continue;
-    if (Math.abs(box.x - gapEnd) < MARGIN_TOLERANCE * ascent) marginRowCount++;
-    if (distance < ADJACENT_ROW_DISTANCE && box.x < gapStart && getRight(box) > gapEnd) {
-      spannedSides.add(Math.sign(offset));
-    }
-  }
-  const gap = (gapEnd - gapStart) / ascent;
-  if (gap > 1 && marginRowCount > spannedSides.size) return false;
-  return gap < (spannedSides.size > 0 ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP);
+  const probeX = right.box.x - (Math.min(gap, MAX_UNSPANNED_GAP) * ascent) / 2;
+  const y = getBaselineY(right.baseline, right.box.x);
+  const rows = textSegments
+    .filter(({ layer, box }) => layer === left.layer && box.x < right.box.x + ascent && getRight(box) > probeX - PROBE_RADIUS * ascent)
+    .map(({ box, baseline }) => ({
+      offset: (getBaselineY(baseline, probeX) - y) / ascent,
+      isCrossing: box.x < probeX + PROBE_RADIUS * ascent,
+    }))
+    .filter(({ offset }) => Math.abs(offset) > 1 && Math.abs(offset) < GUTTER_ROW_DISTANCE);
+  const crossingOffsets = rows.filter((row) => row.isCrossing).map((row) => row.offset);
+  const top = Math.max(...crossingOffsets.filter((offset) => offset < 0));
+  const bottom = Math.min(...crossingOffsets.filter((offset) => offset > 0));
+  const openRowCount = rows.filter(({ offset }) => offset > top + 1 && offset < bottom - 1).length;
+  const closedEndCount = [top, bottom].filter(Number.isFinite).length;
+
+  // In justified text, the spaces of a few consecutive rows can line up by chance.
+  if (gap < MAX_UNSPANNED_GAP) return openRowCount <= 2 * closedEndCount;
+  return openRowCount <= closedEndCount && Math.min(-top, bottom) < ADJACENT_ROW_DISTANCE;
 }
 
 function canJoin(left: ScoredSegment, right: ScoredSegment): boolean {
-  if (left.layer !== right.layer) return false;
-  const gap = (right.box.x - getRight(left.box)) / Math.max(left.ascent, right.ascent);
+  if (left.layer !== right.layer || getOverlapY(left.box, right.box) < -left.ascent) return false;
+  const gap = getGap(left, right);
+  const areBothText = isText(left) && isText(right);
+  if (gap < -MAX_OVERLAP || gap > (areBothText ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP)) return false;
+  // An emphasized word differs from its neighbor in size or weight.
+  if (areBothText && gap < MIN_GUTTER_WIDTH) return getMisalignment(left, right) < MAX_CLOSE_MISALIGNMENT;
   return (
-    gap > -MAX_OVERLAP &&
-    gap < (Math.min(left.score, right.score) > 0 ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP) &&
     getMisalignment(left, right) < MAX_MISALIGNMENT &&
-    // An emphasized word differs in size or weight, so only doubtful or distant segments must match.
-    ((Math.min(left.score, right.score) > 0 && gap < 1) ||
-      (getSimilarity(left.ascent, right.ascent) >= MIN_ASCENT_SIMILARITY &&
-        getInkSimilarity(left.letters[left.letters.length - 1], right.letters[0]) >=
-          MIN_INK_SIMILARITY))
+    getSimilarity(left.ascent, right.ascent) >= MIN_ASCENT_SIMILARITY &&
+    getInkSimilarity(left.letters[left.letters.length - 1], right.letters[0]) >= (areBothText ? MIN_TEXT_INK_SIMILARITY : MIN_DOUBTFUL_INK_SIMILARITY)
   );
 }
 
@@ -99,9 +116,9 @@ export async function joinSegments(
   segments: ScoredSegment[],
   scheduler: Scheduler,
 ): Promise<ScoredSegment[]> {
-  const textSegments = segments.filter(({ score }) => score > 0);
+  const textSegments = segments.filter(isText);
   const candidates = segments
-    .filter(({ score }) => score > MIN_JOINED_SCORE)
+    .filter(({ score }) => score > MIN_DOUBTFUL_SCORE)
     .sort((first, second) => first.box.x - second.box.x);
   const rows: ScoredSegment[][] = [];
   await scheduler.map(candidates, (right) => {
@@ -112,7 +129,7 @@ export async function joinSegments(
     else rows.push([right]);
   });
   return scheduler.map(
-    rows.filter((row) => row.some(({ score }) => score > 0)),
+    rows.filter((row) => row.some(isText)),
     mergeSegments,
   );
 }
