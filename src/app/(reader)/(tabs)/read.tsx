@@ -1,0 +1,1 @@
+export { ReadHomeScreen as default } from '../../../components/read-home/ReadHomeScreen';

@@ -1,0 +1,1 @@
+export { WordCardScreen as default } from '../../../components/word-card/WordCardScreen';

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../design/dimensions';
+import { useColumnStyle } from '../hooks/useColumnStyle';
+import { usePalette } from '../hooks/usePalette';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+
+interface ScreenProps {
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content. */
+  footer?: ReactNode;
+  /**
+   * `scroll` puts the children in a scrolling column. `fill` gives them the whole area without
+   * margins, for a page image or a virtualized list (see `useColumnStyle`).
+   */
+  layout?: 'scroll' | 'fill';
+  /** The tab bar covers the bottom inset itself. */
+  hasTabBar?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  layout = 'scroll',
+  hasTabBar = false,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const columnStyle = useColumnStyle();
+  const edgePadding = useWindowLayout().isShort ? spacing.xs : spacing.md;
+  const screenStyle = {
+    backgroundColor: usePalette().background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.fill, screenStyle]}>
+      {header && <View style={[columnStyle, { paddingVertical: edgePadding }]}>{header}</View>}
+      {layout === 'fill' ? (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      ) : (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={[styles.footer, columnStyle, { paddingBottom: edgePadding }]}>{footer}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+});

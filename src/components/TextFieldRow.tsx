@@ -1,0 +1,60 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { controlSizes, cornerRadii, spacing } from '../design/dimensions';
+import { usePalette } from '../hooks/usePalette';
+import { DEFAULT_MAX_TEXT_SCALE, useTextStyle } from '../hooks/useTextStyle';
+import { AppText } from './AppText';
+
+interface TextFieldRowProps extends TextInputProps {
+  label: string;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextFieldRow({ label, errorMessage, ...inputProps }: TextFieldRowProps): ReactNode {
+  const palette = usePalette();
+  // A line height misaligns single-line input text on iOS.
+  const textStyle = { ...useTextStyle(), lineHeight: undefined, color: palette.text };
+  return (
+    <View>
+      <View style={styles.row}>
+        <AppText color="secondaryText">{label}</AppText>
+        <TextInput
+          aria-label={label}
+          aria-invalid={errorMessage !== undefined}
+          maxFontSizeMultiplier={DEFAULT_MAX_TEXT_SCALE}
+          placeholderTextColor={palette.secondaryText}
+          style={[styles.input, textStyle]}
+          {...inputProps}
+        />
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="caption" color="error" style={styles.error}>
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xxs,
+  },
+  input: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    minWidth: 0,
+    minHeight: controlSizes.minTarget,
+    marginRight: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: cornerRadii.key,
+    textAlign: 'right',
+  },
+  error: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { type KeyboardEvent, type ReactNode, useState } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { durations, PRESSED_SCALE } from '../design/motion';
+import { playPressHaptic } from '../lib/platform/haptics';
+
+const DISABLED_OPACITY = 0.35;
+const PRESSED_OPACITY = 0.6;
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  /** Set it, to either value, on a button that toggles. */
+  isActive?: boolean;
+  /** A full-width row fades, because scaling would pull it away from its neighbours. */
+  feedback?: 'scale' | 'fade';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: role, label, press feedback and keyboard activation. */
+export function Touchable({
+  label,
+  onPress,
+  isDisabled = false,
+  isActive,
+  feedback = 'scale',
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const shouldScale = !useReducedMotion() && feedback === 'scale';
+  const enabledOpacity = isPressed && !shouldScale ? PRESSED_OPACITY : 1;
+
+  function handlePress(): void {
+    playPressHaptic();
+    onPress();
+  }
+
+  // react-native-web activates only the button role with Space.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || role === 'button' || isDisabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
+  const platformProps =
+    Platform.OS === 'web'
+      ? { 'aria-pressed': isActive, onKeyDown: handleKeyDown, delayPressIn: 0 }
+      : { accessibilityState: { selected: isActive } };
+
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={handlePress}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        {
+          userSelect: 'none',
+          opacity: isDisabled ? DISABLED_OPACITY : enabledOpacity,
+          transform: [{ scale: isPressed && shouldScale ? PRESSED_SCALE : 1 }],
+          transitionProperty: 'transform',
+          transitionDuration: isPressed ? durations.pressIn : durations.pressOut,
+        },
+      ]}
+      {...platformProps}
+      {...pressableProps}
+    />
+  );
+}

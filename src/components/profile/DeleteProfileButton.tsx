@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { openDialog } from '../../lib/store/dialog';
+import { removeProfileRecords, type StudentProfile } from '../../lib/store/profiles';
+import { Button } from '../Button';
+
+export function DeleteProfileButton({ profile }: { profile: StudentProfile }): ReactNode {
+  const { database } = useServices();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await openDialog({
+      title: `Delete ${profile.name}?`,
+      message:
+        'This removes their pages, word card, hard words and reports from this device. It cannot be undone.',
+      confirmLabel: 'Delete',
+      confirmIcon: 'trash-2',
+      cancelLabel: 'Cancel',
+      isDestructive: true,
+    });
+    if (isConfirmed) removeProfileRecords(database, profile.id);
+  }
+
+  return (
+    <Button
+      label="Delete profile"
+      icon="trash-2"
+      variant="secondary"
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { cornerRadii, spacing } from '../../design/dimensions';
+import { getInitial } from '../../lib/profile/studentName';
+import type { StudentProfile } from '../../lib/store/profiles';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+const INITIAL_SIZE_RATIO = 0.38;
+const NAME_SIZE_RATIO = 0.14;
+const MIN_NAME_SIZE = 16;
+const MAX_NAME_SCALE = 1.3;
+
+interface ProfileTileProps {
+  profile: StudentProfile;
+  sideLength: number;
+  onPress: () => void;
+}
+
+export function ProfileTile({ profile, sideLength, onPress }: ProfileTileProps): ReactNode {
+  const tileStyle = {
+    width: sideLength,
+    minHeight: sideLength,
+    backgroundColor: profile.cardColor,
+  };
+  return (
+    <Touchable label={profile.name} onPress={onPress} style={[styles.tile, tileStyle]}>
+      <AppText
+        aria-hidden
+        size={sideLength * INITIAL_SIZE_RATIO}
+        maxScale={1}
+        color="cardText"
+        isBold
+      >
+        {getInitial(profile.name)}
+      </AppText>
+      <AppText
+        size={Math.max(MIN_NAME_SIZE, sideLength * NAME_SIZE_RATIO)}
+        maxScale={MAX_NAME_SCALE}
+        color="cardText"
+        isCentered
+        style={styles.name}
+      >
+        {profile.name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: cornerRadii.card,
+  },
+  name: { maxWidth: '100%', marginTop: -spacing.xs, marginBottom: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useGateLock } from '../../hooks/useGateLock';
+import { AudienceContext } from '../../hooks/useTextStyle';
+import { isAdultPath } from '../../lib/gate/adultPaths';
+import { dialogStore } from '../../lib/store/dialog';
+import { lastTouchStore } from '../../lib/store/lastTouch';
+import { DialogHost } from './DialogHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { ToastHost } from './ToastHost';
+
+/** What is mounted once around every screen. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const pathname = usePathname();
+  const isDialogOpen = useStore(dialogStore, (state) => state.request !== null);
+  const restartGateTimeout = useGateLock();
+
+  function recordTouch({ nativeEvent }: GestureResponderEvent): false {
+    lastTouchStore.setState({
+      x: nativeEvent.pageX,
+      y: nativeEvent.pageY,
+      time: performance.now(),
+    });
+    restartGateTimeout();
+    return false;
+  }
+
+  return (
+    <View role="main" style={styles.shell} onStartShouldSetResponderCapture={recordTouch}>
+      <StatusBar style="auto" />
+      {children}
+      <AudienceContext value={isAdultPath(pathname) ? 'adult' : 'child'}>
+        <ToastHost />
+        <DialogHost />
+      </AudienceContext>
+      {!isDialogOpen && <DoubleTapGuard key={pathname} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { borderWidths, cornerRadii, layoutSizes, spacing } from '../../design/dimensions';
+import { usePalette } from '../../hooks/usePalette';
+import type { DialogOptions } from '../../lib/store/dialog';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+interface DialogProps extends DialogOptions {
+  onClose: (isConfirmed: boolean) => void;
+}
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  confirmIcon = 'check',
+  cancelLabel,
+  isDestructive,
+  onClose,
+}: DialogProps): ReactNode {
+  const palette = usePalette();
+  const cardColors = { backgroundColor: palette.background, borderColor: palette.border };
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onClose(false)}
+    >
+      <View style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
+        <ScrollView style={[styles.card, cardColors]} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+          <ButtonRow>
+            {cancelLabel !== undefined && (
+              <Button
+                label={cancelLabel}
+                icon="x"
+                variant="secondary"
+                onPress={() => onClose(false)}
+              />
+            )}
+            <Button
+              label={confirmLabel}
+              icon={confirmIcon}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => onClose(true)}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </View>
+      <DoubleTapGuard />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: layoutSizes.maxDialogWidth,
+    borderRadius: cornerRadii.card,
+    borderWidth: borderWidths.hairline,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+});

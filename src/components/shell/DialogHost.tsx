@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { closeDialog, dialogStore } from '../../lib/store/dialog';
+import type { StorageFault } from '../../lib/store/persistedStore';
+import { acknowledgeStorageFault, storageFaultStore } from '../../lib/store/storageFaults';
+import { Dialog } from './Dialog';
+
+const FAULT_NOTICES: Record<StorageFault, { title: string; message: string }> = {
+  writeFailed: {
+    title: 'That could not be saved',
+    message:
+      'The storage on this device is full. Everything saved before is safe. Ask a grown-up to make some space.',
+  },
+  corrupt: {
+    title: 'Some saved records could not be read',
+    message:
+      'They are damaged, so Wordsill has kept a copy and opened everything else. Please tell a grown-up.',
+  },
+  newerVersion: {
+    title: 'Wordsill needs an update',
+    message:
+      'Some records were saved by a newer version. They are kept safe, and cannot be opened or changed until a grown-up updates Wordsill.',
+  },
+};
+
+/** Shows one dialog at a time; a storage fault goes before any other. */
+export function DialogHost(): ReactNode {
+  const fault = useStore(storageFaultStore, (state) => state.faults.at(0));
+  const request = useStore(dialogStore, (state) => state.request);
+  if (fault) {
+    return <Dialog {...FAULT_NOTICES[fault]} confirmLabel="OK" onClose={acknowledgeStorageFault} />;
+  }
+  return request && <Dialog {...request} onClose={closeDialog} />;
+}

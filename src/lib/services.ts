@@ -1,0 +1,12 @@
+import type { Dictionary } from './dictionary/types';
+import type { SpeechService } from './phonics/speechService';
+import type { ExitInterceptor } from './platform/exitInterceptor';
+import type { LocalDatabase } from './store/localDatabase';
+
+/** Every side effect that the screens use. An entry point creates them and passes them in. */
+export interface Services {
+  database: LocalDatabase;
+  dictionary: Dictionary;
+  exitInterceptor: ExitInterceptor;
+  speech: SpeechService;
+}
