@@ -1,9 +1,10 @@
+import { getCenter } from '../../src/lib/page/detection/boxes';
 import { WORKING_JPEG_QUALITY } from '../../src/lib/page/detection/detectPageLayout';
 import type { Box } from '../../src/lib/page/types';
 import { type LabeledWord, openImage, transformLabels } from '../page-renderer/labeledPage';
 import { renderPage } from '../page-renderer/renderPage';
 import { type PhotoConditions, simulatePhoto } from '../page-renderer/simulatePhoto';
-import type { TextBlock, TextStyle } from '../page-renderer/typesetText';
+import { type TextBlock, type TextStyle, typesetText } from '../page-renderer/typesetText';
 import { drawPicture, drawRectangle, drawTexture } from './generateArtwork';
 import { generateTextBlock, generateTextStyle } from './generateText';
 import { createRandom, generateColor, type Random } from './random';
@@ -20,6 +21,14 @@ interface Panel {
 }
 
 const PAGE_BOX = { x: 0, y: 0, width: 1100, height: 900 };
+
+const IDENTITY_KERNEL = [0, 0, 0, 0, 1, 0, 0, 0, 0];
+const CAMERA_KERNELS = [
+  [-1, -1, -1, -1, 14, -1, -1, -1, -1],
+  [0, -1, 0, -1, 6, -1, 0, -1, 0],
+  [0, 0, 0, 2, 1, 2, 0, 0, 0],
+  [0, 2, 0, 0, 1, 0, 0, 2, 0],
+];
 
 function splitRegion(random: Random, region: Box, depth: number): Box[] {
   if (depth === 0) return [region];
@@ -42,7 +51,7 @@ function drawHighlights(
   region: Box,
   { lines, y, fontSize, lineHeight }: TextBlock,
 ): string {
-  const fill = `fill="hsl(${random.getInteger(0, 359)},100%,72%)"`;
+  const fill = `fill="hsl(${random.getInteger(0, 359)},100%,${random.getInteger(70, 85)}%)"`;
   const highlights = lines.map((_, index) => ({
     x: region.x + random.getNumber(0, region.width / 2),
     y: y + (index * lineHeight - random.getNumber(0.6, 0.9)) * fontSize,
@@ -50,6 +59,13 @@ function drawHighlights(
     height: random.getNumber(0.8, 1.2) * fontSize,
   }));
   return highlights.map((box) => (random.getBoolean(0.4) ? drawRectangle(box, fill) : '')).join('');
+}
+
+/** The print on the back of the page, which shows through thin paper. */
+function drawShowThrough(random: Random, region: Box, style: TextStyle): string {
+  const { svg } = typesetText(generateTextBlock(random, region, style));
+  const transform = `translate(${2 * getCenter(region).x}) scale(-1 1)`;
+  return `<g transform="${transform}" opacity="${random.getNumber(0.05, 0.2)}" style="filter:blur(1px)">${svg}</g>`;
 }
 
 function generatePanel(random: Random, region: Box, bodyStyle: TextStyle): Panel {
@@ -73,6 +89,7 @@ function generatePanel(random: Random, region: Box, bodyStyle: TextStyle): Panel
     random.getBoolean(0.15)
       ? `<g opacity="${random.getNumber(0.1, 0.3)}">${drawPicture(random, region)}</g>`
       : '',
+    random.getBoolean(0.15) ? drawShowThrough(random, region, bodyStyle) : '',
     random.getBoolean(0.12) ? drawTexture(random, region, 0.25) : '',
     !isLightInk && random.getBoolean(0.12) ? drawHighlights(random, textRegion, block) : '',
   ].join('');
@@ -88,12 +105,17 @@ function generateConditions(random: Random, { fontSize }: TextStyle): PhotoCondi
     keystone: random.getNumber(-0.03, 0.1),
     curl: random.getNumber(-1, 1) * random.getItem([0, 0.01, 0.03]),
     scale: random.getBoolean(0.7) ? 1 : random.getNumber(0.5, 1),
-    blurSigma: random.getMagnitude(0.5, Math.min(2.6, fontSize / 16)),
+    blurSigma: random.getMagnitude(0.5, Math.min(3, fontSize / 14)),
     exposure: random.getBoolean(0.7) ? random.getNumber(0.75, 1.05) : random.getNumber(0.3, 0.75),
     shadowDepth: random.getNumber(0, 0.6),
     shadowSoftness: random.getMagnitude(0.01, 0.4),
     noiseSigma: random.getMagnitude(0.7, 6),
   };
+}
+
+/** Returns a 3×3 convolution: none, a phone's sharpening, or camera shake in one direction. */
+function generateKernel(random: Random): number[] {
+  return random.getBoolean(0.55) ? IDENTITY_KERNEL : random.getItem(CAMERA_KERNELS);
 }
 
 /** Renders and photographs a random arrangement of text and pictures. Equal seeds give equal pages. */
@@ -119,6 +141,7 @@ export async function generatePage(seed: number): Promise<TrainingPage> {
   const scaleX = scaleY * random.getMagnitude(0.82, 1.15);
   const jpeg = await openImage(photo)
     .resize(Math.round(photo.width * scaleX), Math.round(photo.height * scaleY), { fit: 'fill' })
+    .convolve({ width: 3, height: 3, kernel: generateKernel(random) })
     .jpeg({ quality: 100 * WORKING_JPEG_QUALITY })
     .toBuffer();
   const polarities = blocks.flatMap(({ lines, isLightInk }) =>

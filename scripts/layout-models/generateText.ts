@@ -9,16 +9,21 @@ import type { Random } from './random';
 const FONT_STYLES_BY_FAMILY = {
   'amatic-sc': ['700-normal'],
   arimo: ['400-normal', '700-normal', '400-italic'],
+  caveat: ['400-normal'],
   chewy: ['400-normal'],
   'comic-neue': ['400-normal', '700-normal'],
+  'courier-prime': ['400-normal'],
+  'crimson-text': ['400-normal', '600-normal'],
   'eb-garamond': ['400-normal', '500-normal', '700-normal', '400-italic'],
   gaegu: ['400-normal', '700-normal'],
   'indie-flower': ['400-normal'],
+  'josefin-sans': ['300-normal', '400-normal'],
   'luckiest-guy': ['400-normal'],
   'old-standard-tt': ['400-normal', '700-normal', '400-italic'],
   oswald: ['300-normal', '600-normal'],
   'patrick-hand': ['400-normal'],
   poppins: ['200-normal', '300-normal', '400-normal', '800-normal'],
+  quicksand: ['400-normal'],
   tinos: ['400-normal', '700-normal', '400-italic'],
 };
 
@@ -29,8 +34,6 @@ const FONTS = [
   '@expo-google-fonts/andika/Andika_400Regular.ttf',
   '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   '@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf',
-  '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf',
-  '@expo-google-fonts/courier-prime/400Regular/CourierPrime_400Regular.ttf',
 ].map(loadFont);
 
 const FUNCTION_WORDS =
@@ -62,7 +65,9 @@ function generateWord(random: Random): string {
   if (random.getBoolean(0.015)) return String(random.getInteger(1, 400));
   let word = random.getItem(random.getBoolean(0.5) ? spache : daleChall);
   if (random.getBoolean(0.1)) word = capitalizeText(word);
-  if (random.getBoolean(0.06)) word += random.getItem(['-', '']) + random.getItem(spache);
+  if (random.getBoolean(0.06))
+    word += random.getItem(['-', '-', '—', '', '']) + random.getItem(spache);
+  if (random.getBoolean(0.01)) return `(${word})`;
   return random.getBoolean(0.25) ? word + random.getItem(WORD_SUFFIXES) : word;
 }
 
@@ -72,7 +77,9 @@ function generateSentence(random: Random): string {
     /\W*$/,
     random.getItem(SENTENCE_ENDINGS),
   );
-  return random.getBoolean(0.3) ? `“${sentence}”` : sentence;
+  return random.getBoolean(0.35)
+    ? random.getItem([`“${sentence}”`, `“${sentence}”`, `‘${sentence}’`])
+    : sentence;
 }
 
 export function generateTextStyle(random: Random): TextStyle {
@@ -82,7 +89,9 @@ export function generateTextStyle(random: Random): TextStyle {
     font,
     fontSize: random.getBoolean(0.88) ? random.getMagnitude(17, 60) : random.getMagnitude(60, 240),
     letterSpacing: random.getBoolean(0.75) ? 0 : random.getNumber(-0.02, 0.08),
-    wordSpacing: random.getBoolean(0.45) ? 1 : random.getMagnitude(0.18, 0.36) / Math.min(fontSpaceWidth, 0.35),
+    wordSpacing: random.getBoolean(0.45)
+      ? 1
+      : random.getMagnitude(0.18, 0.36) / Math.min(fontSpaceWidth, 0.35),
   };
 }
 
@@ -110,9 +119,7 @@ export function generateTextBlock(random: Random, region: Box, style: TextStyle)
     );
     if (random.getBoolean(0.3)) lines.push('');
   }
-  const alignment = isCaption
-    ? 'center'
-    : random.getItem(['left', 'left', 'center', 'justify']);
+  const alignment = isCaption ? 'center' : random.getItem(['left', 'left', 'center', 'justify']);
   const spareLineCount = Math.max(0, maxLineCount - lines.length);
   return {
     ...style,

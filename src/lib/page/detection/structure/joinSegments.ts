@@ -62,7 +62,12 @@ function isWordSpace(left: Segment, right: Segment, textSegments: Segment[]): bo
   const probeX = right.box.x - (Math.min(gap, MAX_UNSPANNED_GAP) * ascent) / 2;
   const y = getBaselineY(right.baseline, right.box.x);
   const rows = textSegments
-    .filter(({ layer, box }) => layer === left.layer && box.x < right.box.x + ascent && getRight(box) > probeX - PROBE_RADIUS * ascent)
+    .filter(
+      ({ layer, box }) =>
+        layer === left.layer &&
+        box.x < right.box.x + ascent &&
+        getRight(box) > probeX - PROBE_RADIUS * ascent,
+    )
     .map(({ box, baseline }) => ({
       offset: (getBaselineY(baseline, probeX) - y) / ascent,
       isCrossing: box.x < probeX + PROBE_RADIUS * ascent,
@@ -85,11 +90,13 @@ function canJoin(left: ScoredSegment, right: ScoredSegment): boolean {
   const areBothText = isText(left) && isText(right);
   if (gap < -MAX_OVERLAP || gap > (areBothText ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP)) return false;
   // An emphasized word differs from its neighbor in size or weight.
-  if (areBothText && gap < MIN_GUTTER_WIDTH) return getMisalignment(left, right) < MAX_CLOSE_MISALIGNMENT;
+  if (areBothText && gap < MIN_GUTTER_WIDTH)
+    return getMisalignment(left, right) < MAX_CLOSE_MISALIGNMENT;
   return (
     getMisalignment(left, right) < MAX_MISALIGNMENT &&
     getSimilarity(left.ascent, right.ascent) >= MIN_ASCENT_SIMILARITY &&
-    getInkSimilarity(left.letters[left.letters.length - 1], right.letters[0]) >= (areBothText ? MIN_TEXT_INK_SIMILARITY : MIN_DOUBTFUL_INK_SIMILARITY)
+    getInkSimilarity(left.letters[left.letters.length - 1], right.letters[0]) >=
+      (areBothText ? MIN_TEXT_INK_SIMILARITY : MIN_DOUBTFUL_INK_SIMILARITY)
   );
 }
 
