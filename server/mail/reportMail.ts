@@ -8,12 +8,12 @@ import type { MailContent } from './mailer';
 import { renderReportHtml, renderReportText, type ReportView } from './reportTemplates';
 import { findSharedPatterns } from './sharedPatterns';
 
-const INVISIBLE_CHARACTERS = /[\s\p{Control}\p{Bidi_Control}]+/gu;
+const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
 const DOMAIN_DOT = /[.。．](?=\p{L}{2})/gu;
 
-/** The name is the only free text in a report: keep it on one line, and never a clickable link. */
+/** The name is the only free text in a report: it must not reorder a line or become a link. */
 function neutralizeName(studentName: string): string {
-  return studentName.replace(INVISIBLE_CHARACTERS, ' ').replace(DOMAIN_DOT, '$& ');
+  return studentName.replace(BIDI_CONTROLS, '').replace(DOMAIN_DOT, '$& ');
 }
 
 interface WordEntries {

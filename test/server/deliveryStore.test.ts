@@ -5,10 +5,10 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createMemoryDeliveryStore } from '../../dev/memoryDeliveryStore';
 import { createPostgresDeliveryStore } from '../../server/database/postgresDeliveryStore';
-import { createTestDatabase } from '../support/testDatabase';
+import { createPostgresDatabase } from '../support/createPostgresDatabase';
 
 async function createPostgresStore(context) {
-  const store = createPostgresDeliveryStore((await createTestDatabase(context)).url);
+  const store = createPostgresDeliveryStore((await createPostgresDatabase(context)).url);
   onTestFinished(store.close);
   return store;
 }

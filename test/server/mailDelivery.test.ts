@@ -7,7 +7,7 @@ import { createPostgresDeliveryStore } from '../../server/database/postgresDeliv
 import { createSmtpMailer } from '../../server/mail/smtpMailer';
 import { createMailServer } from '../support/createMailServer';
 import { startSmtpCapture } from '../support/startSmtpCapture';
-import { createTestDatabase } from '../support/testDatabase';
+import { createPostgresDatabase } from '../support/createPostgresDatabase';
 
 let smtp;
 
@@ -71,7 +71,7 @@ test('Message-ID depends only on the job id', async () => {
 });
 
 test('a repeat after a restart sends nothing, and the row is a hash and a time', async (context) => {
-  const database = await createTestDatabase(context);
+  const database = await createPostgresDatabase(context);
   await (await createPostgresInstance(database)).postReport({ jobId: 'job-1' });
   const restarted = await createPostgresInstance(database);
   expect(await restarted.postReport({ jobId: 'job-1' })).toMatchObject({ state: 'sent' });
@@ -83,7 +83,7 @@ test('a repeat after a restart sends nothing, and the row is a hash and a time',
 });
 
 test('mail resumes after a PostgreSQL outage at start-up, and after a later one', async (context) => {
-  const database = await createTestDatabase(context);
+  const database = await createPostgresDatabase(context);
   await database.startOutage();
   const { postReport } = await createPostgresInstance(database);
   for (const jobId of ['job-1', 'job-2']) {
@@ -96,7 +96,7 @@ test('mail resumes after a PostgreSQL outage at start-up, and after a later one'
 });
 
 test('a mail accepted while PostgreSQL goes down is answered as sent', async (context) => {
-  const database = await createTestDatabase(context);
+  const database = await createPostgresDatabase(context);
   const mailer = { sendMail: database.startOutage };
   const { postReport } = await createPostgresInstance(database, { mailer });
   expect(await postReport()).toMatchObject({ state: 'sent' });
@@ -105,7 +105,7 @@ test('a mail accepted while PostgreSQL goes down is answered as sent', async (co
 test.for(['memory', 'PostgreSQL'])(
   '200 jobs sent five times to two instances arrive once each while SMTP fails at random: %s',
   async (storeName, context) => {
-    const database = storeName === 'PostgreSQL' && (await createTestDatabase(context));
+    const database = storeName === 'PostgreSQL' && (await createPostgresDatabase(context));
     const memoryStore = createMemoryDeliveryStore();
     const instances = await Promise.all(
       [0, 1].map(() =>

@@ -23,7 +23,7 @@ describe('POST /reports', () => {
     ['stray spaces and capitals', { email: ' Teacher@School.TEST ' }],
     ['90 days', { to: '2027-03-31' }],
     ['5,000 words', { words: createWords(5000) }],
-    ['a name of 20 astral characters', { studentName: '𠮷'.repeat(20) }],
+    ['a name of 20 composed characters', { studentName: '𠮷की'.repeat(10) }],
     ...['café', 'cafe\u0301', 'o’clock', 'merry-go-round', "'", '-', 'a'.repeat(30)].map(
       (lemma) => [`the word ${lemma}`, { words: [{ lemma, count: 1, forms: [lemma] }] }],
     ),

@@ -8,7 +8,7 @@ import { createApiClient } from '../../src/lib/api/client';
 import { createMailApi } from '../../src/lib/api/mailApi';
 import { createReport } from '../support/createMailServer';
 import { startSmtpCapture } from '../support/startSmtpCapture';
-import { createTestDatabase } from '../support/testDatabase';
+import { createPostgresDatabase } from '../support/createPostgresDatabase';
 
 function spawnServer(environment) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
@@ -27,7 +27,7 @@ test('the server exits naming each missing variable', async () => {
 });
 
 test('the server recognises during an outage, logs no child data and stops gracefully', async (context) => {
-  const database = await createTestDatabase(context);
+  const database = await createPostgresDatabase(context);
   const smtp = await startSmtpCapture();
   onTestFinished(smtp.close);
   await database.startOutage();

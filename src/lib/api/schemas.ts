@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { studentNameSchema } from '../profile/studentName';
 import { countDays, MAX_RANGE_DAYS } from '../reports/dateRange';
 
 export const MAX_REPORT_WORDS = 5000;
 export const MAX_WORD_FORMS = 20;
 const MAX_WORD_LENGTH = 30;
 const MAX_WORD_COUNT = 1_000_000;
-const MAX_NAME_LENGTH = 20;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_ID_LENGTH = 128;
 
@@ -24,14 +24,6 @@ const wordSchema = z
   .refine(
     (word) => word !== '' && word === sanitizeWord(word),
     `must be 1 to ${MAX_WORD_LENGTH} letters, apostrophes or hyphens`,
-  );
-
-const studentNameSchema = z
-  .string()
-  .trim()
-  .refine(
-    (name) => name !== '' && [...name].length <= MAX_NAME_LENGTH,
-    `must be 1 to ${MAX_NAME_LENGTH} characters`,
   );
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);

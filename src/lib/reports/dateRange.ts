@@ -1,13 +1,11 @@
-import {
-  differenceInCalendarDays,
-  endOfDay,
-  format,
-  formatISO,
-  isSameMonth,
-  isSameYear,
-  parseISO,
-  subDays,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 export const MAX_RANGE_DAYS = 90;
 

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { SendFailure } from '../api/mailApi';
 import { getDueTime, recordAttempt, type Delivery } from './delivery';

@@ -14,7 +14,7 @@ async function runQuery(databaseUrl: string, sql: string) {
 }
 
 /** Creates an empty database for the current test, or skips the test without TEST_DATABASE_URL. */
-export async function createTestDatabase({ skip, task }: TestContext) {
+export async function createPostgresDatabase({ skip, task }: TestContext) {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (!adminUrl) {
     console.warn(`Skipped, TEST_DATABASE_URL is not set: ${task.name}`);
