@@ -57,8 +57,6 @@ export function saveMissingWordDelivery(
   { id, studentId }: MissingWord,
   delivery: Delivery,
 ): void {
-  updateRecord(openMissingWordStore(database, studentId), id, () => ({
-    state: delivery.state === 'sent' ? 'sent' : 'queued',
-    delivery,
-  }));
+  const state: MissingWord['state'] = delivery.state === 'sent' ? 'sent' : 'queued';
+  updateRecord(openMissingWordStore(database, studentId), id, () => ({ state, delivery }));
 }
