@@ -1,0 +1,1 @@
+export { TypeWordScreen as default } from '../../components/keyboard/TypeWordScreen';

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { borderWidths } from '../../design/dimensions';
+import { openSoundOut } from '../../hooks/sound-out/openSoundOut';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { usePalette } from '../../hooks/usePalette';
+import { useServices } from '../../hooks/useServices';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
+import { TypedWord } from './TypedWord';
+import { WordKeyboard } from './WordKeyboard';
+
+const MIN_WORD_SIZE = 64;
+const WORD_SIZE_PER_WINDOW_POINT = 0.125;
+
+export function TypeWordScreen(): ReactNode {
+  const { dictionary } = useServices();
+  const { width, height } = useWindowLayout();
+  const [word, setWord] = useState('');
+  const wordSize = Math.max(MIN_WORD_SIZE, Math.min(width, height) * WORD_SIZE_PER_WINDOW_POINT);
+
+  async function submitWord(submittedWord: string): Promise<void> {
+    openSoundOut({ word: submittedWord });
+    // A word that was not found stays, so that the child can come back and correct it.
+    const entries = await dictionary.findEntries(submittedWord).catch(() => []);
+    if (entries.length > 0) setWord('');
+  }
+
+  return (
+    <Screen layout="fill" header={<ScreenHeader title="Type a word" exitButton="back" />}>
+      <View style={[styles.fieldArea, useColumnStyle()]}>
+        <TypedWord
+          testID="typed-word"
+          word={word}
+          maxFontSize={wordSize}
+          style={[styles.field, { borderColor: usePalette().border }]}
+        />
+      </View>
+      <WordKeyboard submitLabel="Go" word={word} onChangeWord={setWord} onSubmit={submitWord} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldArea: { flex: 1, justifyContent: 'center' },
+  field: {
+    justifyContent: 'center',
+    borderBottomWidth: borderWidths.strong,
+    boxSizing: 'content-box',
+  },
+});

@@ -1,0 +1,17 @@
+export const MAX_WORD_LENGTH = 30;
+
+/** The `KeyboardEvent.key` value, which is also the key's accessible label. */
+export const BACKSPACE_KEY = 'Backspace';
+
+/** Returns the letters, apostrophes and hyphens of `text`, in lower case and without accents. */
+export function keepWordCharacters(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[^a-z'-]/g, '');
+}
+
+export function hasLetter(text: string): boolean {
+  return /[a-z]/i.test(text);
+}
