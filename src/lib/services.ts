@@ -1,4 +1,5 @@
 import type { Dictionary } from './dictionary/types';
+import type { ImageEditor, PageImageStore, TemporaryFiles } from './images/types';
 import type { SpeechService } from './phonics/speechService';
 import type { ExitInterceptor } from './platform/exitInterceptor';
 import type { LocalDatabase } from './store/localDatabase';
@@ -8,5 +9,8 @@ export interface Services {
   database: LocalDatabase;
   dictionary: Dictionary;
   exitInterceptor: ExitInterceptor;
+  imageEditor: ImageEditor;
+  pageImages: PageImageStore;
   speech: SpeechService;
+  temporaryFiles: TemporaryFiles;
 }

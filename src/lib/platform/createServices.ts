@@ -8,6 +8,7 @@ import { openSettingsStore } from '../store/settings';
 import { reportStorageFault } from '../store/storageFaults';
 import { clipPlayer } from './clipPlayer';
 import { createExitInterceptor } from './exitInterceptor';
+import { createImageServices } from './images/createImageServices';
 import { createMmkvStorage } from './mmkvStorage';
 import { speechEngine } from './speechEngine';
 
@@ -19,6 +20,7 @@ export function createServices(): Services {
     reportFault: reportStorageFault,
   });
   return {
+    ...createImageServices(),
     database,
     dictionary: createDictionary(),
     exitInterceptor: createExitInterceptor(),

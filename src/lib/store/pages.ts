@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDatabase } from './localDatabase';
 import type { PersistedStore } from './persistedStore';
+import { appendRecord, removeRecord, updateRecord } from './recordList';
 import { getStudentKey } from './storageKeys';
 import { defineListFormat } from './valueFormat';
 
@@ -18,6 +19,7 @@ const pageCaptureSchema = z.object({
 const pageListFormat = defineListFormat(pageCaptureSchema);
 
 export type PageCapture = z.infer<typeof pageCaptureSchema>;
+export type PageImageFields = Pick<PageCapture, 'localUri' | 'width' | 'height'>;
 
 /** Returns the key of a value that is deleted with the page; their prefix if `path` is empty. */
 export function getPageKey(studentId: string, pageId: string, ...path: string[]): string {
@@ -30,4 +32,35 @@ export function openPageStore(
   studentId: string,
 ): PersistedStore<PageCapture[]> {
   return database.openStore(getStudentKey(studentId, 'pages'), pageListFormat);
+}
+
+/** Returns the new page, or null when the write failed. */
+export function addPage(
+  database: LocalDatabase,
+  fields: Omit<PageCapture, 'id' | 'createdAt'>,
+): PageCapture | null {
+  const createdAt = database.getCurrentTime().toISOString();
+  const page = { ...fields, id: database.createId(), createdAt };
+  return appendRecord(openPageStore(database, page.studentId), page) ? page : null;
+}
+
+/** Returns the updated page, or null when it has been deleted or the write failed. */
+export function replacePageImage(
+  database: LocalDatabase,
+  { id, studentId }: PageCapture,
+  image: PageImageFields,
+): PageCapture | null {
+  const store = openPageStore(database, studentId);
+  if (!updateRecord(store, id, () => image)) return null;
+  return store.getValue().find((page) => page.id === id) ?? null;
+}
+
+/** Removes a page and the values under its key. Its hard-word events stay. */
+export function removePageRecords(
+  database: LocalDatabase,
+  { id, studentId }: PageCapture,
+): boolean {
+  const isRemoved = removeRecord(openPageStore(database, studentId), id);
+  if (isRemoved) database.removeKeyTree(getPageKey(studentId, id));
+  return isRemoved;
 }
