@@ -1,0 +1,109 @@
+// The only conversions between image pixels and screen points.
+'worklet';
+
+import { clamp } from './geometry';
+import type { Box, Point, Size } from './types';
+
+/** Relative to the scale at which the whole page fits. */
+const MAX_ZOOM = 12;
+
+/** Maps image pixels to points of the viewport: `screen = image * scale + (x, y)`. */
+export interface ViewTransform extends Point {
+  scale: number;
+}
+
+/** The area that shows the page, in points. */
+export interface Viewport extends Size {
+  pageSize: Size;
+  /** The height that a panel covers. The page can scroll out from under it. */
+  bottomInset: number;
+  /** How far the page can move past its edges, to make room for an overlay beside the text. */
+  overscroll: number;
+}
+
+/** A `ViewTransform` in terms that survive a change of viewport size. */
+export interface PageZoom {
+  /** 1 when the whole page fits. */
+  zoom: number;
+  /** The point at the center of the viewport, as fractions of the page's size. */
+  center: Point;
+}
+
+export const WHOLE_PAGE_ZOOM: PageZoom = { zoom: 1, center: { x: 0.5, y: 0.5 } };
+
+export function toScreenPoint({ scale, x, y }: ViewTransform, point: Point): Point {
+  return { x: point.x * scale + x, y: point.y * scale + y };
+}
+
+export function toImagePoint({ scale, x, y }: ViewTransform, point: Point): Point {
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function toScreenBox(transform: ViewTransform, box: Box): Box {
+  const { x, y } = toScreenPoint(transform, box);
+  return { x, y, width: box.width * transform.scale, height: box.height * transform.scale };
+}
+
+/** Returns the uncovered part of `viewport`, in image pixels. */
+export function getVisibleBox(transform: ViewTransform, viewport: Viewport): Box {
+  return {
+    ...toImagePoint(transform, { x: 0, y: 0 }),
+    width: viewport.width / transform.scale,
+    height: (viewport.height - viewport.bottomInset) / transform.scale,
+  };
+}
+
+export function getFitScale({ width, height, pageSize }: Viewport): number {
+  return Math.min(width / pageSize.width, height / pageSize.height);
+}
+
+function clampScale(scale: number, viewport: Viewport): number {
+  const minScale = getFitScale({ ...viewport, width: viewport.width - viewport.overscroll });
+  return clamp(scale, minScale, MAX_ZOOM * getFitScale(viewport));
+}
+
+/** Keeps the page in view, and centered along an axis on which it is smaller than the viewport. */
+export function clampTransform(transform: ViewTransform, viewport: Viewport): ViewTransform {
+  const { pageSize, overscroll, bottomInset } = viewport;
+  const scale = clampScale(transform.scale, viewport);
+  const clampOffset = (offset: number, slack: number, endInset: number): number =>
+    clamp(
+      offset,
+      Math.min(slack / 2, slack - endInset - overscroll),
+      Math.max(slack / 2, overscroll),
+    );
+  return {
+    scale,
+    x: clampOffset(transform.x, viewport.width - pageSize.width * scale, 0),
+    y: clampOffset(transform.y, viewport.height - pageSize.height * scale, bottomInset),
+  };
+}
+
+/** Sets the scale while the page stays fixed under the screen point `focus`. */
+export function zoomAtPoint(
+  transform: ViewTransform,
+  viewport: Viewport,
+  focus: Point,
+  requestedScale: number,
+): ViewTransform {
+  const scale = clampScale(requestedScale, viewport);
+  const { x, y } = toImagePoint(transform, focus);
+  return clampTransform({ scale, x: focus.x - x * scale, y: focus.y - y * scale }, viewport);
+}
+
+export function toPageZoom(transform: ViewTransform, viewport: Viewport): PageZoom {
+  const { width, height, pageSize } = viewport;
+  const { x, y } = toImagePoint(transform, { x: width / 2, y: height / 2 });
+  return {
+    zoom: transform.scale / getFitScale(viewport),
+    center: { x: x / pageSize.width, y: y / pageSize.height },
+  };
+}
+
+export function toViewTransform({ zoom, center }: PageZoom, viewport: Viewport): ViewTransform {
+  const { width, height, pageSize } = viewport;
+  const scale = clampScale(zoom * getFitScale(viewport), viewport);
+  const x = width / 2 - center.x * pageSize.width * scale;
+  const y = height / 2 - center.y * pageSize.height * scale;
+  return clampTransform({ scale, x, y }, viewport);
+}
