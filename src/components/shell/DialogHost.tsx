@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { closeDialog, dialogStore } from '../../lib/store/dialog';
 import type { StorageFault } from '../../lib/store/persistedStore';
+import { sessionStore } from '../../lib/store/session';
 import { acknowledgeStorageFault, storageFaultStore } from '../../lib/store/storageFaults';
 import { Dialog } from './Dialog';
 
@@ -28,6 +30,11 @@ const FAULT_NOTICES: Record<StorageFault, { title: string; message: string }> = 
 export function DialogHost(): ReactNode {
   const fault = useStore(storageFaultStore, (state) => state.faults.at(0));
   const request = useStore(dialogStore, (state) => state.request);
+  const isGateOpen = useStore(sessionStore, (state) => state.isGateOpen);
+  const pathname = usePathname();
+  // A question must not outlive its screen, or stay answerable once the gate has locked.
+  useEffect(() => () => closeDialog(false), [pathname, isGateOpen]);
+
   if (fault) {
     return <Dialog {...FAULT_NOTICES[fault]} confirmLabel="OK" onClose={acknowledgeStorageFault} />;
   }
