@@ -24,6 +24,22 @@
       #root {
         display: flex;
       }
+      input[type='range'] {
+        appearance: none;
+        cursor: pointer;
+        background: linear-gradient(90deg, currentColor var(--fill), var(--track-color) 0) center /
+          100% 4px no-repeat;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 26px;
+        height: 26px;
+        border-radius: 50%;
+        background: #fff;
+        box-shadow:
+          0 0 0 1px #0002,
+          0 1px 4px #0005;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1a1714;

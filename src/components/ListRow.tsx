@@ -7,6 +7,8 @@ import { AppText, type AppTextProps } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const LABEL_PADDING = 6;
+
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', paddingVertical: spacing.xs },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', paddingVertical: LABEL_PADDING },
   // A right-to-left name would otherwise align to the far edge.
   label: { textAlign: 'left' },
 });

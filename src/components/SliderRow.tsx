@@ -20,6 +20,13 @@ interface SliderRowProps {
 
 export function SliderRow({ title, valueText, range, value, onChange }: SliderRowProps): ReactNode {
   const palette = usePalette();
+  // The style sheet in public/index.html draws the track and the thumb from these properties.
+  const webStyle = {
+    ...SLIDER_STYLE,
+    color: palette.text,
+    '--track-color': palette.border,
+    '--fill': `${((value - range.min) / (range.max - range.min)) * 100}%`,
+  };
   return (
     <ListRow title={title} subtitle={valueText}>
       {Platform.OS === 'web' ? (
@@ -31,7 +38,7 @@ export function SliderRow({ title, valueText, range, value, onChange }: SliderRo
           {...range}
           value={value}
           onChange={(event) => onChange(event.target.valueAsNumber)}
-          style={{ ...SLIDER_STYLE, accentColor: palette.text }}
+          style={webStyle}
         />
       ) : (
         <Slider
