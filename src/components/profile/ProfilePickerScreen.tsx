@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../design/dimensions';
 import { useProfiles } from '../../hooks/useProfiles';
+import { allowWebUpdates } from '../../lib/platform/serviceWorker';
 import type { StudentProfile } from '../../lib/store/profiles';
 import { setActiveStudentId } from '../../lib/store/session';
 import { AppText } from '../AppText';
@@ -29,6 +30,7 @@ export function ProfilePickerScreen(): ReactNode {
   const profiles = useProfiles();
   // Browser history on either side of the picker then cannot reopen a previous student's screens.
   useFocusEffect(clearActiveStudent);
+  useFocusEffect(allowWebUpdates);
 
   if (profiles.length > 0) {
     return (

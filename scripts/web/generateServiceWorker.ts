@@ -1,0 +1,23 @@
+import { generateSW } from 'workbox-build';
+
+const WEB_DIRECTORY = 'dist/web';
+const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
+
+const { count, size, warnings } = await generateSW({
+  globDirectory: WEB_DIRECTORY,
+  globPatterns: ['**/*'],
+  // The default ignores node_modules, which is where the export puts the fonts.
+  globIgnores: ['metadata.json'],
+  // These names hold a content hash, so the worker may take them from the HTTP cache.
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
+  navigateFallback: 'index.html',
+  navigateFallbackDenylist: [/^\/health$/],
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  swDest: `${WEB_DIRECTORY}/service-worker.js`,
+});
+
+if (warnings.length > 0) throw new Error(`service worker is incomplete: ${warnings.join(' ')}`);
+console.log(`Service worker precaches ${count} files, ${(size / 1e6).toFixed(1)} MB`);
