@@ -1,3 +1,4 @@
+import type { Recognizer } from './api/recognizer';
 import type { Dictionary } from './dictionary/types';
 import type { ImageEditor, PageImageStore, TemporaryFiles } from './images/types';
 import type { SpeechService } from './phonics/speechService';
@@ -11,6 +12,7 @@ export interface Services {
   exitInterceptor: ExitInterceptor;
   imageEditor: ImageEditor;
   pageImages: PageImageStore;
+  recognizer: Recognizer;
   speech: SpeechService;
   temporaryFiles: TemporaryFiles;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { studentNameSchema } from '../profile/studentName';
 import { countDays, MAX_RANGE_DAYS } from '../reports/dateRange';
 
+export const MAX_CROP_SIDE = 1024;
 export const MAX_REPORT_WORDS = 5000;
 export const MAX_WORD_FORMS = 20;
 const MAX_WORD_LENGTH = 30;

@@ -17,19 +17,19 @@ export interface Viewport extends Size {
   pageSize: Size;
   /** The height that a panel covers. The page can scroll out from under it. */
   bottomInset: number;
-  /** How far the page can move past its edges, to make room for an overlay beside the text. */
+  /** How far the page can scroll past its right and bottom edges, to make room for an overlay. */
   overscroll: number;
 }
 
 /** A `ViewTransform` in terms that survive a change of viewport size. */
 export interface PageZoom {
   /** 1 when the whole page fits. */
-  zoom: number;
+  factor: number;
   /** The point at the center of the viewport, as fractions of the page's size. */
   center: Point;
 }
 
-export const WHOLE_PAGE_ZOOM: PageZoom = { zoom: 1, center: { x: 0.5, y: 0.5 } };
+export const WHOLE_PAGE_ZOOM: PageZoom = { factor: 1, center: { x: 0.5, y: 0.5 } };
 
 export function toScreenPoint({ scale, x, y }: ViewTransform, point: Point): Point {
   return { x: point.x * scale + x, y: point.y * scale + y };
@@ -67,11 +67,7 @@ export function clampTransform(transform: ViewTransform, viewport: Viewport): Vi
   const { pageSize, overscroll, bottomInset } = viewport;
   const scale = clampScale(transform.scale, viewport);
   const clampOffset = (offset: number, slack: number, endInset: number): number =>
-    clamp(
-      offset,
-      Math.min(slack / 2, slack - endInset - overscroll),
-      Math.max(slack / 2, overscroll),
-    );
+    clamp(offset, Math.min(slack / 2, slack - endInset - overscroll), Math.max(slack / 2, 0));
   return {
     scale,
     x: clampOffset(transform.x, viewport.width - pageSize.width * scale, 0),
@@ -95,14 +91,14 @@ export function toPageZoom(transform: ViewTransform, viewport: Viewport): PageZo
   const { width, height, pageSize } = viewport;
   const { x, y } = toImagePoint(transform, { x: width / 2, y: height / 2 });
   return {
-    zoom: transform.scale / getFitScale(viewport),
+    factor: transform.scale / getFitScale(viewport),
     center: { x: x / pageSize.width, y: y / pageSize.height },
   };
 }
 
-export function toViewTransform({ zoom, center }: PageZoom, viewport: Viewport): ViewTransform {
+export function toViewTransform({ factor, center }: PageZoom, viewport: Viewport): ViewTransform {
   const { width, height, pageSize } = viewport;
-  const scale = clampScale(zoom * getFitScale(viewport), viewport);
+  const scale = clampScale(factor * getFitScale(viewport), viewport);
   const x = width / 2 - center.x * pageSize.width * scale;
   const y = height / 2 - center.y * pageSize.height * scale;
   return clampTransform({ scale, x, y }, viewport);

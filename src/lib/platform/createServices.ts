@@ -1,11 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createApiClient } from '../api/client';
+import { createHttpRecognizer } from '../api/recognizer';
 import { createDictionary } from '../dictionary/createDictionary';
 import { createSpeechService } from '../phonics/speechService';
 import type { Services } from '../services';
 import { createLocalDatabase } from '../store/localDatabase';
 import { openSettingsStore } from '../store/settings';
 import { reportStorageFault } from '../store/storageFaults';
+import { getBackendUrl } from './backendUrl';
 import { clipPlayer } from './clipPlayer';
 import { createExitInterceptor } from './exitInterceptor';
 import { createImageServices } from './images/createImageServices';
@@ -19,11 +22,14 @@ export function createServices(): Services {
     getCurrentTime: () => new Date(),
     reportFault: reportStorageFault,
   });
+  const apiClient = createApiClient(getBackendUrl());
+  const imageServices = createImageServices();
   return {
-    ...createImageServices(),
+    ...imageServices,
     database,
     dictionary: createDictionary(),
     exitInterceptor: createExitInterceptor(),
+    recognizer: createHttpRecognizer(apiClient, imageServices.temporaryFiles),
     speech: createSpeechService({
       engine: speechEngine,
       clipPlayer,
