@@ -9,7 +9,10 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_PADDING = 6;
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string;
   subtitle?: string;
   subtitleColor?: AppTextProps['color'];
