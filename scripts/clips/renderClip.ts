@@ -9,6 +9,7 @@ const SAMPLE_RATE = 16_000;
 const VOWEL_INTENSITY = 76;
 /** Seconds of silence at each end; audio hardware can drop the first samples after a pause. */
 const PADDING = 0.05;
+const RUMBLE_CUTOFF = 70;
 const START_PITCH = 132;
 const END_PITCH = 104;
 const UPPER_FORMANTS = [3500, 4500, 5500, 6500, 7500];
@@ -21,6 +22,9 @@ function createFormantCommands({ duration, points, spectralTilt }: FormantLayer)
     `Add pitch point: ${duration}, ${END_PITCH}`,
     'Add voicing amplitude point: 0, 90',
     'Add flutter point: 0, 0.25',
+    // Klatt and Klatt's (1990) glottal pulse, whose low harmonics are closer to a man's.
+    'Add power1 point: 0, 2',
+    'Add power2 point: 0, 3',
     `Add spectral tilt point: 0, ${spectralTilt}`,
     ...FORMANT_BANDWIDTHS.map(
       (bandwidth, index) => `Add oral formant bandwidth point: ${index + 1}, 0, ${bandwidth}`,
@@ -42,8 +46,9 @@ function createCarrierCommands(layer: CarrierLayer, workDirectory: string): stri
   const endTimes = execFileSync(
     'flite',
     [
-      ...['-voice', 'rms', '--setf', `duration_stretch=${layer.stretch}`, '-psdur'],
-      ...['-p', `pau ${layer.phone} ah1 d pau`, '-o', carrierPath],
+      ...['-voice', layer.voice, '--setf', `duration_stretch=${layer.stretch}`, '-psdur'],
+      ...['--setf', `int_f0_target_mean=${(START_PITCH + END_PITCH) / 2}`],
+      ...['-p', `pau ${layer.phones} pau`, '-o', carrierPath],
     ],
     { encoding: 'utf8' },
   );
@@ -52,6 +57,7 @@ function createCarrierCommands(layer: CarrierLayer, workDirectory: string): stri
   const [start, end] = layer.range.map((offset) => boundaryTime + offset);
   return [
     `Read from file: "${carrierPath}"`,
+    `Filter (stop Hann band): 0, ${layer.lowCutoff ?? RUMBLE_CUTOFF}, 50`,
     `Extract part: ${start}, ${end}, "rectangular", 1, "no"`,
   ];
 }

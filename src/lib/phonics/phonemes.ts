@@ -78,6 +78,9 @@ export const SOUNDS: readonly Sound[] = [
   ...createSounds(CONSONANT_ROWS, 'consonant'),
 ];
 
+/** Common syllables and units that no text gives on every engine; each has a clip of its own. */
+export const CLIP_BLENDS = ['IH D', 'IH JH', 'ZH AH N', 'ZH ER', 'DH ER', 'B Y UW', 'K S'];
+
 const SOUNDS_BY_PHONEME = new Map(SOUNDS.map((sound) => [sound.phoneme, sound]));
 
 export function isVowelPhoneme(phoneme: string): boolean {
@@ -90,7 +93,7 @@ export function getSounds(phonemes: readonly string[]): Sound[] {
   return symbols.flatMap((symbol) => SOUNDS_BY_PHONEME.get(symbol) ?? []);
 }
 
-/** Returns the name of the file in assets/sounds that holds the clip of `Sound.phoneme`. */
+/** Returns the name of the file in assets/sounds for a `Sound.phoneme` or one of `CLIP_BLENDS`. */
 export function getClipFileName(phoneme: string): string {
-  return `${phoneme.replace(' ', '').toLowerCase()}.wav`;
+  return `${phoneme.replaceAll(' ', '').toLowerCase()}.wav`;
 }
