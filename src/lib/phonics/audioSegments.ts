@@ -1,7 +1,7 @@
 import { getLetterNameText } from './letterNames';
-import { getSounds, isVowelPhoneme, type Sound } from './phonemes';
+import { CLIP_BLENDS, getSounds, isVowelPhoneme, type Sound } from './phonemes';
 import type { Utterance } from './speechOutput';
-import { findCheckedText } from './speechText';
+import { findCheckedText, getSpeechText } from './speechText';
 
 export type AudioSource = { kind: 'text'; text: string } | { kind: 'clip'; phoneme: string };
 
@@ -22,6 +22,11 @@ async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise
   const sounds = getSounds(phonemes);
   if (sounds.length === 1) return [createSoundSegment(sounds[0], usePureSounds)];
 
+  const phoneme = phonemes.join(' ');
+  if (CLIP_BLENDS.includes(phoneme)) {
+    return [[{ kind: 'clip', phoneme }, ...createTextSegment(await getSpeechText(phonemes))]];
+  }
+
   // The text of a consonant cluster ends in "uh".
   const allowsText = !usePureSounds || phonemes.some(isVowelPhoneme);
   const text = allowsText ? await findCheckedText(phonemes) : null;
@@ -29,10 +34,10 @@ async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise
 }
 
 async function planWord(syllables: string[][]): Promise<AudioSegment[]> {
-  const wordText = await findCheckedText(syllables.flat());
+  const wordText = await findCheckedText(...syllables);
   if (wordText) return [createTextSegment(wordText)];
 
-  const texts = await Promise.all(syllables.map(findCheckedText));
+  const texts = await Promise.all(syllables.map((phonemes) => findCheckedText(phonemes)));
   if (texts.every(Boolean)) return [createTextSegment(texts.join(' '))];
 
   const segments = await Promise.all(syllables.map((phonemes) => planPhonemes(phonemes, false)));

@@ -14,7 +14,7 @@ export interface SpeechEngine extends VoiceSource {
 }
 
 export interface ClipPlayer {
-  /** Plays the bundled clip of the sound whose `Sound.phoneme` is `phoneme`. */
+  /** Plays the bundled clip of a `Sound.phoneme` or of one of `CLIP_BLENDS`. */
   playClip(phoneme: string, callbacks: PlaybackCallbacks): Playback;
 }
 

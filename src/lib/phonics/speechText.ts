@@ -1,11 +1,26 @@
+import { shardLoaders } from '../../../assets/speech';
 import { respellSyllable } from './respelling';
+import { getShardName, getSpeechTextKey } from './speechTextKey';
 
-/** Returns a text that speech engines read as `phonemes`, or null if none is known. */
-export async function findCheckedText(phonemes: readonly string[]): Promise<string | null> {
-  return respellSyllable(phonemes);
+/**
+ * Returns the text that `npm run generate:speech-texts` found for one syllable, onset or rime, or
+ * for the `syllables` of a heteronym. Returns null if it found none or the table cannot be loaded.
+ */
+export async function findCheckedText(...syllables: (readonly string[])[]): Promise<string | null> {
+  const key = getSpeechTextKey(syllables);
+  const shard = await shardLoaders[getShardName(key)]().catch(() => null);
+  return shard?.default[key] ?? null;
 }
 
-/** Returns the text that a speech engine reads as the syllable `phonemes`; never empty. */
+/**
+ * Returns the checked text of the syllable `phonemes`. Failing that, it returns the text of the
+ * same syllable with a schwa, since "ih" and "id" are read as letter names, or a regular spelling.
+ */
 export async function getSpeechText(phonemes: readonly string[]): Promise<string> {
-  return (await findCheckedText(phonemes)) ?? respellSyllable(phonemes);
+  const reducedPhonemes = phonemes.map((phoneme) => (phoneme === 'IH' ? 'AH' : phoneme));
+  return (
+    (await findCheckedText(phonemes)) ??
+    (await findCheckedText(reducedPhonemes)) ??
+    respellSyllable(phonemes)
+  );
 }

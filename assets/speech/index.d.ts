@@ -1,0 +1,7 @@
+// Declared apart from index.js so that tsc does not read the JSON files.
+
+/** Speech texts by phonemes; null where no text is read correctly. */
+export const shardLoaders: Record<
+  string,
+  () => Promise<{ default: Partial<Record<string, string | null>> }>
+>;

@@ -1,0 +1,94 @@
+import { execFileSync } from 'node:child_process';
+
+/** Returns the space-separated ARPAbet phonemes that an engine says for each of `texts`. */
+export type Transcribe = (texts: readonly string[]) => string[];
+
+/** eSpeak's mnemonics by ARPAbet equivalent. Any other mnemonic is its own upper case. */
+const ESPEAK_MNEMONICS = {
+  AA: '0 A:',
+  AE: 'a aa',
+  AH: 'V @ @2 @5 @- a#',
+  AO: 'O O: O2',
+  AW: 'aU',
+  AY: 'aI',
+  EH: 'E',
+  ER: '3 3:',
+  EY: 'eI',
+  IH: 'I I2 I#',
+  IY: 'i i:',
+  OW: 'oU o',
+  OY: 'OI',
+  UH: 'U',
+  UW: 'u:',
+  'AA R': 'A@',
+  'AO R': 'O@ o@',
+  'EH R': 'e@',
+  'IH R': 'i@3',
+  'UH R': 'U@',
+  'AY ER': 'aI3',
+  'AY AH': 'aI@',
+  'IY AH': 'i@',
+  'AH L': '@L',
+  'AH N': 'n-',
+  CH: 'tS',
+  DH: 'D',
+  HH: 'h',
+  JH: 'dZ',
+  NG: 'N',
+  R: 'r-',
+  SH: 'S',
+  T: 't# t2 ?',
+  TH: 'T',
+  Y: 'j',
+  ZH: 'Z',
+};
+
+const PHONEMES_BY_MNEMONIC = new Map(
+  Object.entries(ESPEAK_MNEMONICS).flatMap(([phonemes, mnemonics]) =>
+    mnemonics.split(' ').map((mnemonic) => [mnemonic, phonemes]),
+  ),
+);
+
+/** Keeps Flite's argument under the 128 KB that Linux allows. */
+const BATCH_SIZE = 4000;
+
+function transcribeInBatches(texts: readonly string[], transcribeBatch: Transcribe): string[] {
+  const transcriptions: string[] = [];
+  for (let index = 0; index < texts.length; index += BATCH_SIZE) {
+    transcriptions.push(...transcribeBatch(texts.slice(index, index + BATCH_SIZE)));
+  }
+  if (transcriptions.length !== texts.length) {
+    throw new Error(`expected ${texts.length} transcriptions, received ${transcriptions.length}`);
+  }
+  return transcriptions;
+}
+
+function convertEspeakLine(line: string): string {
+  const mnemonics = line.replace(/[',;]|_[:!|]*/g, '').match(/\S+/g) ?? [];
+  return mnemonics
+    .map((mnemonic) => PHONEMES_BY_MNEMONIC.get(mnemonic) ?? mnemonic.toUpperCase())
+    .join(' ');
+}
+
+function transcribeWithEspeak(texts: readonly string[]): string[] {
+  const output = execFileSync('espeak-ng', ['-q', '-v', 'en-us', '-x', '--sep= '], {
+    input: `${texts.join('\n')}\n`,
+    encoding: 'utf8',
+  });
+  return output.split('\n').slice(0, -1).map(convertEspeakLine);
+}
+
+/** `t2p` is Flite's front end without its synthesizer; it prints "pau" around each clause. */
+function transcribeWithFlite(texts: readonly string[]): string[] {
+  const output = execFileSync('t2p', [texts.join(', ')], { encoding: 'utf8' });
+  return output
+    .split('pau')
+    .slice(1, -1)
+    .map((clause) => clause.trim().replace(/\d/g, '').replaceAll('ax', 'ah').toUpperCase());
+}
+
+/** The faster engine is first. */
+export const ENGINES: Record<string, Transcribe> = {
+  flite: (texts) => transcribeInBatches(texts, transcribeWithFlite),
+  'espeak-ng': (texts) => transcribeInBatches(texts, transcribeWithEspeak),
+};
