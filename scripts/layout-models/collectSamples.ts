@@ -11,6 +11,8 @@ import type { Sample } from './trainNetwork';
 
 const LETTERS_PER_TEXT_SEGMENT = 10;
 const LETTERS_PER_OTHER_SEGMENT = 3;
+/** Stands in for the segment network's log-odds on a segment that is labeled as text. */
+const TEXT_SCORE = 10;
 
 function createSample(features: number[], isPositive: boolean): Sample {
   return { features: Float32Array.from(features), isPositive };
@@ -45,7 +47,7 @@ export async function collectSpaceSamples({
   const scheduler = createScheduler();
   const textSegments = segments
     .filter((_, index) => labels[index])
-    .map((segment) => ({ ...segment, score: Infinity }));
+    .map((segment) => ({ ...segment, score: TEXT_SCORE }));
   const lines = await removeDuplicates(await joinSegments(textSegments, scheduler), scheduler);
   const measuredLines = lines.map(measureLine);
   return measuredLines.flatMap((measuredLine) =>

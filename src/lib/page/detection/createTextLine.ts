@@ -2,12 +2,7 @@ import type { Box, Point, Size, TextLine } from '../types';
 import { getBottom, getCenterX, getRight, getUnion } from './boxes';
 import { type Glyph, toLayerPoint } from './lines/glyphs';
 import { getBaselineY, type Segment } from './lines/segment';
-import { clamp, fitLine } from './statistics';
-
-export interface ImageSizes {
-  workingSize: Size;
-  pageSize: Size;
-}
+import { clamp } from './statistics';
 
 // Multiples of the ascent.
 const DESCENT = 0.32;
@@ -42,11 +37,20 @@ function toPageBox(box: Box, scale: Point, pageSize: Size): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
+/** Returns the straight edge that passes under every point of `curve`, parallel to its chord. */
+function fitBottomEdge(curve: Point[], centerX: number): Pick<TextLine, 'slope' | 'bottomY'> {
+  const first = curve[0];
+  const last = curve[curve.length - 1];
+  const slope = (last.y - first.y) / (last.x - first.x);
+  return { slope, bottomY: Math.max(...curve.map(({ x, y }) => y + slope * (centerX - x))) };
+}
+
 /** Converts a line and the glyphs of its words to page pixels. */
 export function createTextLine(
   line: Segment,
   wordGlyphs: Glyph[][],
-  { workingSize, pageSize }: ImageSizes,
+  workingSize: Size,
+  pageSize: Size,
 ): Omit<TextLine, 'blockIndex'> {
   const scale = {
     x: (line.layer.scale * pageSize.width) / workingSize.width,
@@ -60,8 +64,5 @@ export function createTextLine(
     .map(({ x }) => getLayerPoint(line, x, -DESCENT))
     .map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y }));
   const textHeight = ((1 + DESCENT) * line.ascent * pageSize.height) / workingSize.height;
-  // A word or two give a poor slope, so the page's skew is the prior.
-  const { slope } = fitLine(descenderLine, line.layer.sin / line.layer.cos, textHeight ** 2);
-  const bottomY = Math.max(...descenderLine.map(({ x, y }) => y + slope * (getCenterX(box) - x)));
-  return { box, words, slope, bottomY, textHeight };
+  return { box, words, textHeight, ...fitBottomEdge(descenderLine, getCenterX(box)) };
 }

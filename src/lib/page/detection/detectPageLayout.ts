@@ -7,10 +7,12 @@ import { findSegments } from './lines/findSegments';
 import type { Segment } from './lines/segment';
 import { createScheduler, type Scheduler } from './scheduler';
 import { groupBlocks } from './structure/groupBlocks';
+import { inferAscents } from './structure/inferAscents';
 import { joinSegments } from './structure/joinSegments';
 import { orderBlocks } from './structure/orderBlocks';
 import { removeDuplicates } from './structure/removeDuplicates';
 import { measureLine } from './words/gapFeatures';
+import { removeUnderlines } from './words/removeUnderlines';
 import { splitWords } from './words/splitWords';
 
 /** Stored with a cached layout. Increment it when detection changes, so that pages are analyzed again. */
@@ -56,13 +58,16 @@ export async function detectPageLayout(
   const scheduler = createScheduler(signal);
   const image = await decodeLuminance(workingJpeg, scheduler);
   const blocks = await findTextBlocks(image, scheduler);
-  const measuredLines = await scheduler.map(blocks.flat(), measureLine);
-  const lines = await scheduler.map(measuredLines, (measuredLine) => ({
-    ...createTextLine(measuredLine.line, splitWords(measuredLine, measuredLines), {
-      workingSize: image,
-      pageSize,
-    }),
-    blockIndex: blocks.findIndex((block) => block.includes(measuredLine.line)),
-  }));
+  const blockIndexes = blocks.flatMap((block, blockIndex) => block.map(() => blockIndex));
+  const measuredLines = await scheduler.map(blocks.flatMap(inferAscents), (line) =>
+    measureLine(removeUnderlines(line)),
+  );
+  const lines = await scheduler.map(measuredLines, (measuredLine, index) => {
+    const words = splitWords(measuredLine, measuredLines);
+    return {
+      ...createTextLine(measuredLine.line, words, image, pageSize),
+      blockIndex: blockIndexes[index],
+    };
+  });
   return { width: pageSize.width, height: pageSize.height, lines };
 }

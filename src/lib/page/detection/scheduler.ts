@@ -4,7 +4,10 @@ const TIME_SLICE_MS = 20;
 export interface Scheduler {
   /** Calls `step` with each index from 0 to `count - 1`. */
   repeat(count: number, step: (index: number) => void): Promise<void>;
-  map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result): Promise<Result[]>;
+  map<Item, Result>(
+    items: readonly Item[],
+    transform: (item: Item, index: number) => Result,
+  ): Promise<Result[]>;
 }
 
 /** The scheduler's loops reject once `signal` is aborted. */
@@ -25,10 +28,10 @@ export function createScheduler(signal?: AbortSignal): Scheduler {
 
   async function map<Item, Result>(
     items: readonly Item[],
-    transform: (item: Item) => Result,
+    transform: (item: Item, index: number) => Result,
   ): Promise<Result[]> {
     const results: Result[] = [];
-    await repeat(items.length, (index) => results.push(transform(items[index])));
+    await repeat(items.length, (index) => results.push(transform(items[index], index)));
     return results;
   }
 

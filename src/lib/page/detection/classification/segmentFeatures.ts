@@ -1,5 +1,6 @@
-import type { Point } from '../../types';
+import type { Box, Point, Size } from '../../types';
 import { getBottom, getCenterX, getRight } from '../boxes';
+import { CELL_SIZE } from '../ink/imagePyramid';
 import { getLevel, Polarity } from '../ink/inkLayer';
 import { getSlices, type Glyph, toLayerPoint } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';
@@ -31,10 +32,7 @@ export function getRelativeContrast({ letters, layer }: Segment): number {
 }
 
 /** Letters stand on a baseline and reach one of two heights. */
-function getAlignmentFeatures(
-  { baseline, ascent, xHeight, box }: Segment,
-  letters: Glyph[],
-): number[] {
+function getAlignmentFeatures({ baseline, ascent, xHeight }: Segment, letters: Glyph[]): number[] {
   const bottomErrors: number[] = [];
   const topErrors: number[] = [];
   getSlices(letters).forEach((slice) => {
@@ -51,7 +49,6 @@ function getAlignmentFeatures(
     getMean(topErrors),
     getAlignedFraction(topErrors),
     xHeight / ascent,
-    Math.abs(baseline[baseline.length - 1].y - baseline[0].y) / box.width,
   ];
 }
 
@@ -87,6 +84,10 @@ function getSizeFeatures({ letters, marks, box, ascent, layer }: Segment): numbe
   ];
 }
 
+function isOnBorder(box: Box, { width, height }: Size): boolean {
+  return Math.min(box.x, box.y, width - getRight(box), height - getBottom(box)) < CELL_SIZE;
+}
+
 /** Text has plain paper around it; a part of a picture has the rest of the picture. */
 function getBackgroundFeatures(segment: Segment, letters: Glyph[]): number[] {
   const { layer, baseline, ascent, box } = segment;
@@ -118,6 +119,7 @@ function getBackgroundFeatures(segment: Segment, letters: Glyph[]): number[] {
     getQuantile(below.concat(above), 0.5),
     Math.min(left, right),
     Math.max(left, right),
+    letters.filter(({ component }) => isOnBorder(component, layer.image)).length / letters.length,
   ];
 }
 

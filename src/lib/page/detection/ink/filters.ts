@@ -1,8 +1,10 @@
-// Separable 3×3 filters. Each has its own loop, since a call per pixel is slow without a JIT.
+// Separable filters. Each has its own loop, since a call per pixel is slow without a JIT.
 
 import { createGrayImage, type GrayImage } from '../grayImage';
 
-/** Combines each pixel from `start` to `end` with its neighbors at a distance of `step`. */
+const BLUR_RADIUS = 3;
+
+/** Filters one row or column: the pixels from `start` to `end` inclusive, `step` apart. */
 type Kernel = (
   input: Uint8ClampedArray,
   output: Uint8ClampedArray,
@@ -40,23 +42,28 @@ const writeMinimums: Kernel = (input, output, start, end, step) => {
 };
 
 const writeMeans: Kernel = (input, output, start, end, step) => {
-  for (
-    let index = start, previous = input[start], current = previous;
-    index <= end;
-    index += step
-  ) {
-    const next = index < end ? input[index + step] : current;
-    output[index] = (previous + current + next) / 3;
-    previous = current;
-    current = next;
+  const reach = BLUR_RADIUS * step;
+  let sum = 0;
+  let count = 0;
+  for (let index = start - reach; index <= end; index += step) {
+    if (index + reach <= end) {
+      sum += input[index + reach];
+      count++;
+    }
+    if (index >= start) output[index] = sum / count;
+    if (index - reach >= start) {
+      sum -= input[index - reach];
+      count--;
+    }
   }
 };
 
 function applyKernel({ width, height, pixels }: GrayImage, kernel: Kernel): GrayImage {
+  const filteredRows = new Uint8ClampedArray(pixels.length);
   const output = createGrayImage(width, height);
-  for (let y = 0; y < height; y++) kernel(pixels, output.pixels, y * width, (y + 1) * width - 1, 1);
+  for (let y = 0; y < height; y++) kernel(pixels, filteredRows, y * width, (y + 1) * width - 1, 1);
   for (let x = 0; x < width; x++) {
-    kernel(output.pixels, output.pixels, x, (height - 1) * width + x, width);
+    kernel(filteredRows, output.pixels, x, (height - 1) * width + x, width);
   }
   return output;
 }

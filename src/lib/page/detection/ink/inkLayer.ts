@@ -47,18 +47,17 @@ export function createInkLayer({ image, scale, cells }: PyramidLevel, polarity: 
   const { minimum, maximum, mean } = polarity === Polarity.darkInk ? cells : invertCells(cells);
   // The second erosion gives a cell that straddles an edge the level of its darker side.
   const paper = erodeImage(erodeImage(dilateImage(maximum)));
-  const depth = subtractImage(paper, minimum);
-  const contrasts = dilateImage(dilateImage(depth)).pixels;
-  const localMeans = blurImage(blurImage(mean)).pixels;
-  const noise = estimateNoise(depth);
+  const inkLevels = erodeImage(erodeImage(minimum)).pixels;
+  const localMeans = blurImage(mean).pixels;
+  const noise = estimateNoise(subtractImage(paper, minimum));
   const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_TO_NOISE * noise);
 
   const thresholds = createGrayImage(paper.width, paper.height);
-  for (let index = 0; index < contrasts.length; index++) {
-    if (contrasts[index] < minContrast) continue;
+  for (let index = 0; index < inkLevels.length; index++) {
+    if (paper.pixels[index] - inkLevels[index] < minContrast) continue;
     // `paper` follows the peaks of the noise.
     const paperLevel = paper.pixels[index] - noise / 2;
-    const contrast = contrasts[index] - noise / 2;
+    const contrast = paperLevel - inkLevels[index];
     const threshold = paperLevel - THRESHOLD_DEPTH * contrast;
     const isSparse = paperLevel - localMeans[index] < MAX_INK_COVERAGE * contrast;
     if (isSparse && minimum.pixels[index] < threshold) thresholds.pixels[index] = threshold;

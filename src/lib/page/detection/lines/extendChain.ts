@@ -1,16 +1,13 @@
-import type { Box } from '../../types';
+import type { Box, Point } from '../../types';
 import { getCenterX, getCenterY, getRight } from '../boxes';
-import { measureComponent } from '../ink/components';
-import { createRun, groupRuns } from '../ink/runs';
 import { type LinearFit, predictY } from '../statistics';
 import {
-  createGlyph,
+  clipGlyph,
   type DeskewedLayer,
   getInkSimilarity,
   getSlices,
   type Glyph,
   type SearchGlyphs,
-  toDeskewedPoint,
 } from './glyphs';
 import { fitCenterline, getLetterHeight } from './segment';
 
@@ -62,15 +59,8 @@ function isLetterInBand(glyph: Glyph, band: Band, direction: Direction): boolean
   );
 }
 
-/** Returns the parts of `glyph` inside `band`, as when a descender touches the line below. */
-function clipGlyph(glyph: Glyph, band: Band, layer: DeskewedLayer): Glyph[] {
-  const runs = glyph.component.runs
-    .filter((run) => {
-      const { x, y } = toDeskewedPoint(layer, { x: (run.start + run.end) / 2, y: run.y });
-      return Math.abs(y - predictY(band.centerline, x)) <= BAND_RADIUS * band.letterHeight;
-    })
-    .map(({ y, start, end }) => createRun(y, start, end));
-  return groupRuns(runs).map((group) => createGlyph(measureComponent(group, layer), layer));
+function isInBand({ x, y }: Point, { centerline, letterHeight }: Band): boolean {
+  return Math.abs(y - predictY(centerline, x)) <= BAND_RADIUS * letterHeight;
 }
 
 /** Returns the x of the edge of `box` that faces `direction`, negated for leftward. */
@@ -111,7 +101,7 @@ function takeNextLetters(
         glyph.height > MAX_CLIPPED_HEIGHT * letterHeight
       )
         continue;
-      passed = clipGlyph(glyph, band, context.layer).filter(
+      passed = clipGlyph(glyph, context.layer, (point) => isInBand(point, band)).filter(
         (part) => isLetterInBand(part, band, direction) && direction * getCenterX(part) > start,
       );
       if (passed.length > 0) context.clipped.add(glyph);

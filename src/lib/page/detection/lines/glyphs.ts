@@ -2,9 +2,9 @@ import Flatbush from 'flatbush';
 
 import type { Box, Point } from '../../types';
 import { getBottom, getRight } from '../boxes';
-import type { Component } from '../ink/components';
+import { type Component, measureComponent } from '../ink/components';
 import type { InkLayer } from '../ink/inkLayer';
-import type { Run } from '../ink/runs';
+import { createRun, groupRuns, type Run } from '../ink/runs';
 import { getSimilarity } from '../statistics';
 
 /**
@@ -41,7 +41,7 @@ export function deskewLayer(layer: InkLayer, skewAngle: number): DeskewedLayer {
   };
 }
 
-export function toDeskewedPoint({ cos, sin }: DeskewedLayer, { x, y }: Point): Point {
+function toDeskewedPoint({ cos, sin }: DeskewedLayer, { x, y }: Point): Point {
   return { x: cos * x + sin * y, y: cos * y - sin * x };
 }
 
@@ -97,6 +97,18 @@ export function createGlyph(component: Component, layer: DeskewedLayer): Glyph {
     component,
     slices,
   };
+}
+
+/** Returns the connected parts of `glyph` whose runs have their deskewed center inside a region. */
+export function clipGlyph(
+  glyph: Glyph,
+  layer: DeskewedLayer,
+  isInside: (point: Point) => boolean,
+): Glyph[] {
+  const runs = glyph.component.runs
+    .filter(({ y, start, end }) => isInside(toDeskewedPoint(layer, { x: (start + end) / 2, y })))
+    .map(({ y, start, end }) => createRun(y, start, end));
+  return groupRuns(runs).map((group) => createGlyph(measureComponent(group, layer), layer));
 }
 
 export function getSlices(glyphs: Glyph[]): Box[] {

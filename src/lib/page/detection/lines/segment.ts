@@ -36,15 +36,14 @@ export function fitCenterline(slices: Box[], letterHeight: number): LinearFit {
 
 /** Fits the bottoms of `slices`, without those of descenders. */
 function fitLocalBaseline(slices: Box[], letterHeight: number): LinearFit {
-  let fit = fitCenterline(slices, letterHeight);
+  const centerline = fitCenterline(slices, letterHeight);
   const bottoms = slices.map((slice) => ({ x: getCenterX(slice), y: getBottom(slice) }));
-  const offsets = bottoms.map(({ x, y }) => y - predictY(fit, x));
+  const offsets = bottoms.map(({ x, y }) => y - predictY(centerline, x));
   const baselineOffset = getQuantile(offsets, 0.4);
   const inliers = bottoms.filter(
     (_, index) => Math.abs(offsets[index] - baselineOffset) <= BASELINE_TOLERANCE * letterHeight,
   );
-  fit = fitLine(inliers, fit.slope, letterHeight ** 2 / 2);
-  return fit;
+  return fitLine(inliers, centerline.slope, letterHeight ** 2 / 2);
 }
 
 /** Fits a polyline, because lines bend where a page curls. */

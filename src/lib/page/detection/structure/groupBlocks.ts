@@ -9,7 +9,7 @@ const MAX_LINE_PITCH = 4.6;
 const ROW_TOLERANCE = 0.7;
 
 /** Returns how far the baseline of `lower` is under that of `upper`, where they overlap in x. */
-export function getLinePitch(upper: Segment, lower: Segment): number {
+function getLinePitch(upper: Segment, lower: Segment): number {
   const x = Math.max(upper.box.x, lower.box.x) + getOverlapX(upper.box, lower.box) / 2;
   return getBaselineY(lower.baseline, x) - getBaselineY(upper.baseline, x);
 }

@@ -2,22 +2,24 @@ import { getCenter, getOverlapArea, getRight } from '../boxes';
 import type { ScoredSegment } from '../classification/scoreSegments';
 import { getSlices } from '../lines/glyphs';
 import { getElevation, type Segment } from '../lines/segment';
-import { toProbability } from '../models/network';
 import type { Scheduler } from '../scheduler';
 
-const MAX_COVERED_FRACTION = 0.4;
+/** A line that better lines cover by more than this fraction adds nothing to them. */
+const MIN_DUPLICATE_COVERAGE = 0.8;
+/** A line that larger lines cover by more than this fraction is a piece of them. */
+const MIN_FRAGMENT_COVERAGE = 0.4;
+/** In log-odds per unit of log scale, since word spaces are clearer on a finer pyramid level. */
+const SCALE_PENALTY = 3;
+// The extent of a line, in multiples of its ascent.
 const MIN_ELEVATION = -0.3;
 const MAX_ELEVATION = 1.1;
-/** Of two equal lines, the one on the finer pyramid level wins, since its word spaces are clearer. */
-const SCALE_PENALTY_EXPONENT = -0.12;
 
-function getPriority({ score, box, ascent, layer }: ScoredSegment): number {
-  return (
-    toProbability(score) ** 2 *
-    box.width *
-    Math.sqrt(ascent) *
-    layer.scale ** SCALE_PENALTY_EXPONENT
-  );
+function getQuality({ score, layer }: ScoredSegment): number {
+  return score - SCALE_PENALTY * Math.log(layer.scale);
+}
+
+function getArea({ box, ascent }: Segment): number {
+  return box.width * ascent;
 }
 
 function getCoveredFraction(line: Segment, others: Segment[]): number {
@@ -33,15 +35,31 @@ function getCoveredFraction(line: Segment, others: Segment[]): number {
   return covered.length / centers.length;
 }
 
-/** Non-maximum suppression: a line can appear on two pyramid levels, or as its own counters. */
+/** Non-maximum suppression: drops each line that those of a higher priority cover. */
+async function suppressCoveredLines(
+  lines: ScoredSegment[],
+  getPriority: (line: ScoredSegment) => number,
+  minCoverage: number,
+  scheduler: Scheduler,
+): Promise<ScoredSegment[]> {
+  const rankedLines = [...lines].sort((first, second) => getPriority(second) - getPriority(first));
+  const keptLines: ScoredSegment[] = [];
+  await scheduler.map(rankedLines, (line) => {
+    if (getCoveredFraction(line, keptLines) < minCoverage) keptLines.push(line);
+  });
+  return keptLines;
+}
+
+/** Keeps one version of a line that was found on several pyramid levels or in both polarities. */
 export async function removeDuplicates(
   lines: ScoredSegment[],
   scheduler: Scheduler,
 ): Promise<Segment[]> {
-  const rankedLines = [...lines].sort((first, second) => getPriority(second) - getPriority(first));
-  const keptLines: Segment[] = [];
-  await scheduler.map(rankedLines, (line) => {
-    if (getCoveredFraction(line, keptLines) <= MAX_COVERED_FRACTION) keptLines.push(line);
-  });
-  return keptLines;
+  const bestLines = await suppressCoveredLines(
+    lines,
+    getQuality,
+    MIN_DUPLICATE_COVERAGE,
+    scheduler,
+  );
+  return suppressCoveredLines(bestLines, getArea, MIN_FRAGMENT_COVERAGE, scheduler);
 }

@@ -26,6 +26,7 @@ const MIN_SPACE_WIDTH = 0.12;
 const MIN_SPACE_TO_WORD_GAP = 0.35;
 /** Keeps one very wide space from forming a cluster of its own. */
 const MAX_CLUSTERED_WIDTH = 0.8;
+const MAX_RELATIVE_WIDTH = 1.5;
 const MIN_STYLE_SIMILARITY = 0.75;
 const SAMPLE_HEIGHTS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
@@ -88,6 +89,14 @@ function getResidualInk(
   return Math.min(1, (right.component.paperLevel - Math.min(...levels)) / contrast);
 }
 
+/** Returns about 0 for a typical letter gap and 1 for a typical word gap. */
+function getRelativeWidth({ width }: Gap, { letterGap, wordGap }: Spacing): number {
+  return Math.min(
+    MAX_RELATIVE_WIDTH,
+    (width - letterGap) / Math.max(MIN_SPACE_WIDTH, wordGap - letterGap),
+  );
+}
+
 function getShapeFeatures(glyph: Glyph, { baseline, ascent }: Segment): number[] {
   const baselineY = getBaselineY(baseline, getCenterX(glyph));
   return [
@@ -133,6 +142,8 @@ export function describeGaps(
       gap.coreWidth,
       gap.clearance,
       gap.width,
+      getRelativeWidth(gap, measuredLine),
+      getRelativeWidth(gap, pageSpacing),
       getAdjacentWidth(gaps, index, -1),
       getAdjacentWidth(gaps, index, 1),
       getResidualInk(gap, line),
