@@ -3,6 +3,7 @@ import type { Dictionary } from './dictionary/types';
 import type { ImageEditor, PageImageStore, TemporaryFiles } from './images/types';
 import type { SpeechService } from './phonics/speechService';
 import type { ExitInterceptor } from './platform/exitInterceptor';
+import type { SendQueue } from './reports/sendQueue';
 import type { LocalDatabase } from './store/localDatabase';
 
 /** Every side effect that the screens use. An entry point creates them and passes them in. */
@@ -13,6 +14,7 @@ export interface Services {
   imageEditor: ImageEditor;
   pageImages: PageImageStore;
   recognizer: Recognizer;
+  sendQueue: SendQueue;
   speech: SpeechService;
   temporaryFiles: TemporaryFiles;
 }

@@ -35,18 +35,18 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, 'This email address is too long')
-  .pipe(z.email('Enter one email address, like teacher@example.org'));
+  .max(MAX_EMAIL_LENGTH, 'This email address is too long.')
+  .pipe(z.email('Enter one email address, like name@school.org.'));
 
 export const dateRangeSchema = z
-  .object({ from: z.iso.date('Enter a first date'), to: z.iso.date('Enter a last date') })
+  .object({ from: z.iso.date('Enter the first date.'), to: z.iso.date('Enter the last date.') })
   .refine((range) => countDays(range) >= 1, {
     path: ['from'],
-    error: 'The first date is after the last date',
+    error: 'The first date is after the last date.',
   })
   .refine((range) => countDays(range) <= MAX_RANGE_DAYS, {
     path: ['to'],
-    error: `Choose a period of at most ${MAX_RANGE_DAYS} days`,
+    error: `Choose a period of at most ${MAX_RANGE_DAYS} days.`,
   });
 
 const reportWordSchema = z.object({

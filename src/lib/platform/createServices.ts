@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from '../api/client';
+import { createMailApi } from '../api/mailApi';
 import { createHttpRecognizer } from '../api/recognizer';
 import { createDictionary } from '../dictionary/createDictionary';
 import { createSpeechService } from '../phonics/speechService';
@@ -14,6 +15,7 @@ import { createExitInterceptor } from './exitInterceptor';
 import { createImageServices } from './images/createImageServices';
 import { createMmkvStorage } from './mmkvStorage';
 import { speechEngine } from './speechEngine';
+import { startSendQueue } from './startSendQueue';
 
 export function createServices(): Services {
   const database = createLocalDatabase({
@@ -30,6 +32,7 @@ export function createServices(): Services {
     dictionary: createDictionary(),
     exitInterceptor: createExitInterceptor(),
     recognizer: createHttpRecognizer(apiClient, imageServices.temporaryFiles),
+    sendQueue: startSendQueue(database, createMailApi(apiClient)),
     speech: createSpeechService({
       engine: speechEngine,
       clipPlayer,

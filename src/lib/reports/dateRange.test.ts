@@ -1,7 +1,7 @@
 import { hoursToMilliseconds } from 'date-fns';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { countDays, formatDateRange, getRecentRange, getTimeBounds } from './dateRange';
+import { countDays, formatDateRange, getRecentRange, getTimeInterval } from './dateRange';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -12,11 +12,11 @@ test.each([
   // Clocks change at midnight here, so the day starts at 01:00.
   ['America/Santiago', '2026-09-06', '2026-09-06T04:00:00Z', 23],
   ['Pacific/Auckland', '2027-01-07', '2027-01-06T11:00:00Z', 24],
-])('getTimeBounds in %s: %s starts at %s and lasts %i hours', (timeZone, date, start, hours) => {
+])('getTimeInterval in %s: %s starts at %s and lasts %i hours', (timeZone, date, start, hours) => {
   vi.stubEnv('TZ', timeZone);
-  expect(getTimeBounds({ from: date, to: date })).toEqual({
-    startTime: Date.parse(start),
-    endTime: Date.parse(start) + hoursToMilliseconds(hours) - 1,
+  expect(getTimeInterval({ from: date, to: date })).toEqual({
+    start: new Date(start),
+    end: new Date(Date.parse(start) + hoursToMilliseconds(hours) - 1),
   });
 });
 

@@ -29,9 +29,9 @@ export function countDays({ from, to }: DateRange): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 
-/** Returns the first and the last millisecond of `range`, as epoch times. */
-export function getTimeBounds({ from, to }: DateRange): { startTime: number; endTime: number } {
-  return { startTime: parseISO(from).getTime(), endTime: endOfDay(parseISO(to)).getTime() };
+/** Returns the first and the last millisecond of `range`. */
+export function getTimeInterval({ from, to }: DateRange): { start: Date; end: Date } {
+  return { start: parseISO(from), end: endOfDay(parseISO(to)) };
 }
 
 /** Returns "1–7 Jan 2027", or "1–7 Jan" when the whole range lies in the year of `today`. */

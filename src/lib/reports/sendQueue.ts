@@ -1,4 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SendFailure } from '../api/mailApi';
 import { getDueTime, recordAttempt, type Delivery } from './delivery';
@@ -14,13 +15,14 @@ export interface SendJob {
   sendRequest(): Promise<SendFailure | null>;
 }
 
-export interface Clock {
+interface Clock {
   getTime(): number;
   /** Returns a function that cancels the timer. */
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
 interface SendQueueDependencies {
+  /** Returns the jobs that are queued or sending. */
   listJobs(): SendJob[];
   clock: Clock;
   /** The system's view of the network, which can be wrong either way. */
@@ -30,6 +32,8 @@ interface SendQueueDependencies {
 export interface SendQueue {
   /** Sends every job that is due, and schedules the rest. */
   runDueJobs(): Promise<void>;
+  /** What the system said of the network at the last run. */
+  networkStore: StoreApi<{ isOffline: boolean }>;
 }
 
 type Trigger = 'caller' | 'timer';
@@ -44,6 +48,7 @@ function getJobDueTime(job: SendJob): number {
  * Either way it is sent again, because the backend ignores a repeat.
  */
 export function createSendQueue({ listJobs, clock, isOnline }: SendQueueDependencies): SendQueue {
+  const networkStore = createStore(() => ({ isOffline: false }));
   let lastRun = Promise.resolve();
   let cancelTimer: (() => void) | undefined;
 
@@ -79,11 +84,12 @@ export function createSendQueue({ listJobs, clock, isOnline }: SendQueueDependen
   async function runJobs(trigger: Trigger): Promise<void> {
     cancelTimer?.();
     const startTime = clock.getTime();
+    const isOffline = !(await isOnline());
+    networkStore.setState({ isOffline });
     // A timer probes the backend even when the system says offline, in case the system is wrong.
-    const isProbe = !(await isOnline());
-    if (!isProbe || trigger === 'timer') {
+    if (!isOffline || trigger === 'timer') {
       for (const job of listJobs()) {
-        if ((await attemptJob(job, isProbe)) === 'offline') break;
+        if ((await attemptJob(job, isOffline)) === 'offline') break;
       }
     }
     scheduleNextRun(startTime);
@@ -95,5 +101,5 @@ export function createSendQueue({ listJobs, clock, isOnline }: SendQueueDependen
     return lastRun;
   }
 
-  return { runDueJobs: () => enqueueRun('caller') };
+  return { runDueJobs: () => enqueueRun('caller'), networkStore };
 }

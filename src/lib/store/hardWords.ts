@@ -84,3 +84,20 @@ export function logHardWord(database: LocalDatabase, fields: HardWordFields): vo
   }
   if (pageId !== null) addPageWord(openPageWordStore(database, studentId, pageId), word);
 }
+
+/** Sets `reported` on the events in `eventIds`. Returns false when a write failed. */
+export function markEventsReported(
+  database: LocalDatabase,
+  studentId: string,
+  interval: TimeInterval,
+  eventIds: ReadonlySet<string>,
+): boolean {
+  const needsMark = (event: HardWordEvent): boolean => !event.reported && eventIds.has(event.id);
+  return openHardWordStores(database, studentId, interval).every((store) =>
+    store.updateValue((events) =>
+      events.some(needsMark)
+        ? events.map((event) => (needsMark(event) ? { ...event, reported: true } : event))
+        : events,
+    ),
+  );
+}

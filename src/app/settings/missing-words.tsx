@@ -1,0 +1,1 @@
+export { MissingWordsScreen as default } from '../../components/settings/missing-words/MissingWordsScreen';
