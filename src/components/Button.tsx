@@ -15,9 +15,17 @@ const MAX_LABEL_SCALE = 1.5;
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   variant?: 'primary' | 'secondary' | 'destructive';
+  /** Upper limit on the user's text size setting, for a button that cannot grow. */
+  maxLabelScale?: number;
 }
 
-export function Button({ icon, variant = 'primary', style, ...props }: ButtonProps): ReactNode {
+export function Button({
+  icon,
+  variant = 'primary',
+  maxLabelScale = MAX_LABEL_SCALE,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
   const palette = usePalette();
   const isForChild = useContext(AudienceContext) === 'child';
   const fillColors = { primary: palette.text, secondary: undefined, destructive: palette.error };
@@ -30,7 +38,7 @@ export function Button({ icon, variant = 'primary', style, ...props }: ButtonPro
       <AppText
         variant="button"
         color={contentColor}
-        maxScale={MAX_LABEL_SCALE}
+        maxScale={maxLabelScale}
         isCentered
         style={styles.label}
       >

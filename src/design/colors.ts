@@ -11,6 +11,8 @@ export interface Palette {
   /** Opaque fill of keys and of the selected segment. */
   raisedSurface: string;
   border: string;
+  /** Syllable dividers and the track of the blend arrow. */
+  guide: string;
   error: string;
   success: string;
   /** Text and icons on any card color. */
@@ -40,6 +42,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     surface: 'rgba(0, 0, 0, 0.035)',
     raisedSurface: '#FFFFFF',
     border: 'rgba(0, 0, 0, 0.1)',
+    guide: '#D6D3CE',
     error: '#C62F3E',
     success: '#1B7A35',
   },
@@ -52,6 +55,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     surface: 'rgba(255, 255, 255, 0.07)',
     raisedSurface: '#45403B',
     border: 'rgba(255, 255, 255, 0.14)',
+    guide: '#524D48',
     error: '#FF8A8A',
     success: '#6FD68A',
   },

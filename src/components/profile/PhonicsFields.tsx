@@ -8,6 +8,7 @@ import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { SliderRow } from '../SliderRow';
+import { PhonicsSampleRow } from './PhonicsSampleRow';
 import { PhonogramSwitch } from './PhonogramSwitch';
 
 export function PhonicsFields({ form }: { form: ProfileForm }): ReactNode {
@@ -21,6 +22,7 @@ export function PhonicsFields({ form }: { form: ProfileForm }): ReactNode {
         onChange={(phonicsModel) => changeFields({ phonicsModel })}
       />
       <ListGroup>
+        <PhonicsSampleRow fields={fields} />
         <SliderRow
           title="Speech rate"
           valueText={`${Math.round(fields.speechRate * 100)}%`}

@@ -15,3 +15,8 @@ export function keepWordCharacters(text: string): string {
 export function hasLetter(text: string): boolean {
   return /[a-z]/i.test(text);
 }
+
+/** Returns whether the keyboard could have submitted `text`. */
+export function isTypeableWord(text: string): boolean {
+  return hasLetter(text) && text.length <= MAX_WORD_LENGTH && keepWordCharacters(text) === text;
+}

@@ -1,0 +1,1 @@
+export { FullCardScreen as default } from '../../components/word-card/FullCardScreen';

@@ -1,0 +1,1 @@
+export { SoundOutScreen as default } from '../../components/sound-out/SoundOutScreen';

@@ -1,0 +1,109 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palettes } from '../../design/colors';
+import {
+  borderWidths,
+  cornerRadii,
+  iconSizes,
+  layoutSizes,
+  spacing,
+} from '../../design/dimensions';
+import type { IconName } from '../../design/icons';
+import { fontStyles } from '../../design/typography';
+import { useWordLookup } from '../../hooks/sound-out/useWordLookup';
+import { useStudent } from '../../hooks/useStudent';
+import { DEFAULT_MAX_TEXT_SCALE } from '../../hooks/useTextStyle';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { findClosestEntry } from '../../lib/phonics/pronunciation';
+import type { CardWord } from '../../lib/store/cardWords';
+import { fitFontSize } from '../../lib/word-layout/measureText';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const ROW_HEIGHT = 68;
+const WORD_SIZE = fontStyles.child.title.size;
+/** The card's padding, the icon and the gap before it. */
+const RESERVED_WIDTH = 2 * spacing.lg + iconSizes.md + spacing.md;
+
+interface CardWordRowProps {
+  cardWord: CardWord;
+  icon: IconName;
+  isFirst: boolean;
+  isLast: boolean;
+  /** Another word on the card has the same spelling. */
+  isAmbiguous: boolean;
+  onPress: (cardWord: CardWord) => void;
+}
+
+/** Shrinks a long word to one line, since a break at any letter would suggest a false chunk. */
+function FittedWord({ word }: { word: string }): ReactNode {
+  const { width, screenMargin } = useWindowLayout();
+  const textWidth =
+    Math.min(width, layoutSizes.maxContentWidth) - 2 * screenMargin - RESERVED_WIDTH;
+  const maxSize = fitFontSize(word, textWidth, WORD_SIZE * DEFAULT_MAX_TEXT_SCALE);
+  const size = Math.min(WORD_SIZE, maxSize);
+  return (
+    <AppText size={size} maxScale={maxSize / size} color="cardText">
+      {word}
+    </AppText>
+  );
+}
+
+function ExamplePhrase({ cardWord }: { cardWord: CardWord }): ReactNode {
+  const lookup = useWordLookup(cardWord.displayWord);
+  if (lookup.status !== 'loaded') return null;
+  return (
+    <AppText variant="detail" color="cardText">
+      {findClosestEntry(lookup.entries, cardWord.pronunciation)?.examplePhrase}
+    </AppText>
+  );
+}
+
+/** One slice of the card; the first and the last have its rounded corners. */
+export const CardWordRow = memo(function CardWordRow({
+  cardWord,
+  icon,
+  isFirst,
+  isLast,
+  isAmbiguous,
+  onPress,
+}: CardWordRowProps): ReactNode {
+  const cardStyle = { backgroundColor: useStudent().cardColor };
+  return (
+    <View style={[styles.slice, cardStyle, isFirst && styles.first, isLast && styles.last]}>
+      <Touchable
+        label={cardWord.displayWord}
+        feedback="fade"
+        onPress={() => onPress(cardWord)}
+        style={[styles.row, !isFirst && styles.separator]}
+      >
+        <View style={styles.labels}>
+          <FittedWord word={cardWord.displayWord} />
+          {isAmbiguous && <ExamplePhrase cardWord={cardWord} />}
+        </View>
+        <Icon name={icon} color="cardText" />
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slice: { paddingHorizontal: spacing.lg },
+  first: {
+    paddingTop: spacing.xxs,
+    borderTopLeftRadius: cornerRadii.card,
+    borderTopRightRadius: cornerRadii.card,
+  },
+  last: {
+    marginBottom: spacing.sm,
+    paddingBottom: spacing.xxs,
+    borderBottomLeftRadius: cornerRadii.card,
+    borderBottomRightRadius: cornerRadii.card,
+  },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  // A card is light in both color schemes.
+  separator: { borderTopWidth: borderWidths.hairline, borderTopColor: palettes.light.border },
+  labels: { flex: 1, paddingVertical: spacing.xs },
+});
