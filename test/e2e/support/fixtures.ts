@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
+import { tsImport } from 'tsx/esm/api';
 
-import { startTestBackend, type TestBackend } from '../../support/startTestBackend';
+import type { TestBackend } from '../../support/startTestBackend';
 
 export const WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist/web');
 
@@ -19,6 +20,11 @@ export const test = baseTest.extend<TestFixtures, { backend: TestBackend }>({
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
+      // The dictionary imports JSON without the attribute that Node requires and Metro rejects.
+      const { startTestBackend } = await tsImport(
+        '../../support/startTestBackend.ts',
+        import.meta.url,
+      );
       const backend = await startTestBackend({ webDirectory: WEB_DIRECTORY });
       await provide(backend);
       await backend.close();
