@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { controlSizes } from '../../design/dimensions';
+import { durations } from '../../design/motion';
 import { lastTouchStore } from '../../lib/store/lastTouch';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const GUARD_SIZE = controlSizes.dragHandle;
 
 /**
@@ -14,12 +14,12 @@ const GUARD_SIZE = controlSizes.dragHandle;
 export function DoubleTapGuard(): ReactNode {
   const [touch, setTouch] = useState(() => {
     const lastTouch = lastTouchStore.getState();
-    return performance.now() - lastTouch.time < DOUBLE_TAP_INTERVAL_MS ? lastTouch : null;
+    return performance.now() - lastTouch.time < durations.doubleTap ? lastTouch : null;
   });
 
   useEffect(() => {
     if (!touch) return;
-    const remainingTime = touch.time + DOUBLE_TAP_INTERVAL_MS - performance.now();
+    const remainingTime = touch.time + durations.doubleTap - performance.now();
     const timeoutId = setTimeout(() => setTouch(null), remainingTime);
     return () => clearTimeout(timeoutId);
   }, [touch]);

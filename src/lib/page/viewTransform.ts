@@ -4,8 +4,10 @@
 import { clamp } from './geometry';
 import type { Box, Point, Size } from './types';
 
-/** Relative to the scale at which the whole page fits. */
+// Relative to the scale at which the whole page fits.
 const MAX_ZOOM = 12;
+const DOUBLE_TAP_ZOOM = 2.5;
+const ZOOMED_IN_THRESHOLD = 1.75;
 
 /** Maps image pixels to points of the viewport: `screen = image * scale + (x, y)`. */
 export interface ViewTransform extends Point {
@@ -85,6 +87,22 @@ export function zoomAtPoint(
   const scale = clampScale(requestedScale, viewport);
   const { x, y } = toImagePoint(transform, focus);
   return clampTransform({ scale, x: focus.x - x * scale, y: focus.y - y * scale }, viewport);
+}
+
+/** Zooms in at `focus`, or out to the whole page if it is already zoomed in. */
+export function toggleZoom(
+  transform: ViewTransform,
+  viewport: Viewport,
+  focus: Point,
+): ViewTransform {
+  const fitScale = getFitScale(viewport);
+  const isZoomedIn = transform.scale > ZOOMED_IN_THRESHOLD * fitScale;
+  return zoomAtPoint(
+    transform,
+    viewport,
+    focus,
+    isZoomedIn ? fitScale : DOUBLE_TAP_ZOOM * fitScale,
+  );
 }
 
 export function toPageZoom(transform: ViewTransform, viewport: Viewport): PageZoom {

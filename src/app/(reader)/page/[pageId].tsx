@@ -1,0 +1,1 @@
+export { PageViewerScreen as default } from '../../../components/page-viewer/PageViewerScreen';

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../design/dimensions';
+import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { editWord, type WordSelection } from '../../lib/page/wordSelection';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { EnlargedCrop } from './EnlargedCrop';
+import { WordChip } from './WordChip';
+
+/** The height of the enlarged crop, as a share of the window's. */
+const CROP_HEIGHT_SHARES = { landscape: 0.26, portrait: 0.135 };
+/** The keyboard takes some of the crop's room, so that the page stays in view too. */
+const CROP_SCALE_WITH_KEYBOARD = 0.72;
+const MIN_CHIP_WIDTH = 140;
+
+interface WordPanelProps {
+  viewer: PageViewerState;
+  selection: WordSelection;
+}
+
+export function WordPanel({ viewer, selection }: WordPanelProps): ReactNode {
+  const { setSelection, confirmWord } = viewer.wordWindow;
+  const { frame, word, status, isKeyboardOpen } = selection;
+  const { height, isLandscape } = useWindowLayout();
+  const cropHeight = Math.round(
+    height *
+      CROP_HEIGHT_SHARES[isLandscape ? 'landscape' : 'portrait'] *
+      (isKeyboardOpen ? CROP_SCALE_WITH_KEYBOARD : 1),
+  );
+  return (
+    <View style={[styles.panel, isLandscape && styles.sidePanel]}>
+      <View style={styles.row}>
+        <EnlargedCrop page={viewer.page} frame={frame} height={cropHeight} />
+        <IconButton icon="x" label="Close" onPress={() => setSelection(null)} />
+      </View>
+      <View style={[styles.row, styles.wrappingRow]}>
+        <WordChip
+          selection={selection}
+          onPress={() => setSelection(editWord(selection, word))}
+          style={styles.chip}
+        />
+        {!isKeyboardOpen && (
+          <Button
+            label="Confirm"
+            icon="check"
+            isDisabled={status !== 'recognized'}
+            onPress={() => confirmWord(word)}
+            style={styles.confirmButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs },
+  sidePanel: { flex: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  wrappingRow: { flexWrap: 'wrap' },
+  chip: { flexGrow: 2, flexBasis: MIN_CHIP_WIDTH },
+  confirmButton: { flexGrow: 1 },
+});

@@ -1,0 +1,121 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { durations } from '../../design/motion';
+import {
+  dropPointer,
+  dropTracker,
+  getInitialGuide,
+  getLineStart,
+  type LineGuide,
+  stepGuide,
+} from '../../lib/page/lineGuide';
+import type { LineEdge } from '../../lib/page/overlayGeometry';
+import type { Box, PageLayout, Point } from '../../lib/page/types';
+import { followDrop, followStep, zoomToGuide } from '../../lib/page/guideScrolling';
+import { getVisibleBox } from '../../lib/page/viewTransform';
+import type { PageTransform } from './usePageTransform';
+import type { SavedPageView } from './useSavedPageView';
+
+const MOVE_TIMING = { duration: durations.fade };
+const POINTER_SWEEP_TIMING = { duration: 600, easing: Easing.inOut(Easing.sin) };
+
+export interface LineGuideControls {
+  animatedEdge: SharedValue<LineEdge>;
+  animatedPointer: SharedValue<Point>;
+  /** `direction` is 1 for the next line and -1 for the previous. */
+  canStep: (direction: number) => boolean;
+  stepLine: (direction: number) => void;
+  releaseTracker: (edge: LineEdge) => void;
+  releasePointer: (pointer: Point) => void;
+}
+
+interface LineGuideOptions {
+  /** Null while detection runs. */
+  layout: PageLayout | null;
+  activeToolCount: number;
+  pageTransform: PageTransform;
+  savedView: SavedPageView;
+}
+
+/** Holds the line that the tracker card and the pointer share, and keeps it in view. */
+export function useLineGuide(options: LineGuideOptions): LineGuideControls {
+  const { activeToolCount, savedView } = options;
+  const { viewport, getTransform, setTransform } = options.pageTransform;
+  const { pageSize } = viewport;
+  const layout = useMemo(
+    () => options.layout ?? { ...pageSize, lines: [] },
+    [options.layout, pageSize],
+  );
+  const [savedGuide, setSavedGuide] = useState(savedView.initialView.guide);
+  const guide = savedGuide ?? getInitialGuide(layout, { x: 0, y: 0, ...pageSize });
+  const animatedEdge = useSharedValue(guide.edge);
+  const animatedPointer = useSharedValue(guide.pointer);
+
+  function getVisiblePageBox(): Box {
+    return getVisibleBox(getTransform(), viewport);
+  }
+
+  function moveGuide(nextGuide: LineGuide): void {
+    setSavedGuide(nextGuide);
+    savedView.saveView({ guide: nextGuide });
+    animatedEdge.set(withTiming({ ...nextGuide.edge }, MOVE_TIMING));
+    animatedPointer.set(withTiming({ ...nextGuide.pointer }, MOVE_TIMING));
+  }
+
+  function stepLine(direction: number): void {
+    const nextGuide = stepGuide(layout, guide, direction);
+    if (!nextGuide) return;
+    moveGuide(nextGuide);
+    // The pointer models the eyes' return to the start of the line, and their path along it.
+    animatedPointer.set(
+      withSequence(
+        withTiming({ ...getLineStart(layout, nextGuide) }, MOVE_TIMING),
+        withTiming({ ...nextGuide.pointer }, POINTER_SWEEP_TIMING),
+      ),
+    );
+    setTransform(followStep({ transform: getTransform(), viewport, layout }, guide, nextGuide));
+  }
+
+  function releaseTracker(edge: LineEdge): void {
+    const nextGuide = dropTracker(layout, guide, edge, getVisiblePageBox());
+    moveGuide(nextGuide);
+    setTransform(followDrop({ transform: getTransform(), viewport, layout }, nextGuide));
+  }
+
+  // The zoom is set when a tool is turned on or the device is rotated, but not on reopening a page.
+  const zoomedState = useRef({ activeToolCount, width: viewport.width });
+  const updateZoom = useEffectEvent(() => {
+    const previous = zoomedState.current;
+    zoomedState.current = { activeToolCount, width: viewport.width };
+    const isResized = activeToolCount > 0 && viewport.width !== previous.width;
+    if (
+      activeToolCount <= previous.activeToolCount &&
+      !isResized &&
+      (savedGuide || activeToolCount === 0)
+    )
+      return;
+    const nextGuide = savedGuide ?? getInitialGuide(layout, getVisiblePageBox());
+    moveGuide(nextGuide);
+    setTransform(zoomToGuide({ transform: getTransform(), viewport, layout }, nextGuide));
+  });
+  useEffect(() => {
+    if (options.layout) updateZoom();
+  }, [options.layout, activeToolCount, viewport.width]);
+
+  return {
+    animatedEdge,
+    animatedPointer,
+    canStep: (direction) => stepGuide(layout, guide, direction) !== null,
+    stepLine,
+    releaseTracker,
+    releasePointer: (pointer) =>
+      moveGuide(dropPointer(layout, guide, pointer, getVisiblePageBox())),
+  };
+}
