@@ -1,6 +1,6 @@
 import type { Recognizer } from './api/recognizer';
 import type { Dictionary } from './dictionary/types';
-import type { ImageEditor, PageImageStore, TemporaryFiles } from './images/types';
+import type { ImageEditor, PageImageStore, PhotoPicker, TemporaryFiles } from './images/types';
 import type { SpeechService } from './phonics/speechService';
 import type { ExitInterceptor } from './platform/exitInterceptor';
 import type { SendQueue } from './reports/sendQueue';
@@ -15,6 +15,7 @@ export interface Services {
   pageImages: PageImageStore;
   recognizer: Recognizer;
   sendQueue: SendQueue;
+  photoPicker: PhotoPicker;
   speech: SpeechService;
   temporaryFiles: TemporaryFiles;
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { deleteProfile } from '../../lib/images/deletion';
 import { openDialog } from '../../lib/store/dialog';
-import { removeProfileRecords, type StudentProfile } from '../../lib/store/profiles';
+import type { StudentProfile } from '../../lib/store/profiles';
 import { Button } from '../Button';
 
 export function DeleteProfileButton({ profile }: { profile: StudentProfile }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await openDialog({
@@ -18,7 +19,7 @@ export function DeleteProfileButton({ profile }: { profile: StudentProfile }): R
       cancelLabel: 'Cancel',
       isDestructive: true,
     });
-    if (isConfirmed) removeProfileRecords(database, profile.id);
+    if (isConfirmed) await deleteProfile(services, profile.id);
   }
 
   return (

@@ -1,20 +1,22 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePhotoImport } from '../../hooks/capture/usePhotoImport';
 import { useStudent } from '../../hooks/useStudent';
-import { Button } from '../Button';
+import { ImportProgress } from '../capture/ImportProgress';
 import { ReaderHeader } from '../profile/ReaderHeader';
 import { Screen } from '../Screen';
+import { PageList } from './PageList';
+import { SourceButtons } from './SourceButtons';
 
 export function ReadHomeScreen(): ReactNode {
   const student = useStudent();
-  const importPhoto = usePhotoImport();
+  const { isImporting, openPicker } = usePhotoImport('navigate');
   return (
-    <Screen hasTabBar header={<ReaderHeader title={`Hello, ${student.name}`} />}>
-      <Button label="Camera" icon="camera" onPress={() => router.navigate('/camera')} />
-      <Button label="Photos" icon="image" onPress={importPhoto} />
-      <Button label="Type" icon="type" onPress={() => router.navigate('/type')} />
-    </Screen>
+    <>
+      <Screen hasTabBar layout="fill" header={<ReaderHeader title={`Hello, ${student.name}`} />}>
+        <PageList header={<SourceButtons onPhotosPress={openPicker} />} />
+      </Screen>
+      {isImporting && <ImportProgress />}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useOrphanFileRemoval } from '../../hooks/capture/useOrphanFileRemoval';
 import { useGateLock } from '../../hooks/useGateLock';
 import { AudienceContext } from '../../hooks/useTextStyle';
 import { isAdultPath } from '../../lib/gate/adultPaths';
@@ -18,6 +19,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const pathname = usePathname();
   const isDialogOpen = useStore(dialogStore, (state) => state.request !== null);
   const restartGateTimeout = useGateLock();
+  useOrphanFileRemoval();
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): false {
     lastTouchStore.setState({

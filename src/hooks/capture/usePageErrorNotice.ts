@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { PageError, type PageErrorCode } from '../../lib/images/pageError';
 import { openDialog } from '../../lib/store/dialog';
+import { useServices } from '../useServices';
 import { useSpokenMessage } from '../useSpokenMessage';
 
 const NOTICES: Record<PageErrorCode, { title: string; message: string } | null> = {
@@ -21,6 +22,14 @@ const NOTICES: Record<PageErrorCode, { title: string; message: string } | null> 
     title: 'That picture is too long',
     message: 'The words would be too tiny to read. Try a picture of one page.',
   },
+  tooLarge: {
+    title: 'That picture is too big',
+    message: 'Try a smaller one, or take a new one with Camera.',
+  },
+  captureFailed: {
+    title: 'The camera missed that one',
+    message: 'Hold still, and try again.',
+  },
   storageFull: {
     title: 'There is no room for this page',
     message: 'The storage on this device is full. Ask a grown-up to make some space.',
@@ -30,13 +39,20 @@ const NOTICES: Record<PageErrorCode, { title: string; message: string } | null> 
 
 /** Returns a function that shows and speaks why a page could not be imported or rotated. */
 export function usePageErrorNotice(): (error: unknown) => void {
+  const { temporaryFiles } = useServices();
   const [spokenText, setSpokenText] = useState<string | null>(null);
   useSpokenMessage(spokenText);
 
-  return useCallback((error) => {
-    const notice = NOTICES[error instanceof PageError ? error.code : 'unreadable'];
-    if (!notice) return;
-    setSpokenText(`${notice.title}. ${notice.message}`);
-    void openDialog({ ...notice, confirmLabel: 'OK' }).then(() => setSpokenText(null));
-  }, []);
+  return useCallback(
+    (error) => {
+      const code = error instanceof PageError ? error.code : 'unreadable';
+      // The errors of a phone's picker and camera do not say when the cause is a full disk.
+      const notice =
+        NOTICES[code] && temporaryFiles.isStorageFull() ? NOTICES.storageFull : NOTICES[code];
+      if (!notice) return;
+      setSpokenText(`${notice.title}. ${notice.message}`);
+      void openDialog({ ...notice, confirmLabel: 'OK' }).then(() => setSpokenText(null));
+    },
+    [temporaryFiles],
+  );
 }

@@ -3,6 +3,8 @@ export type PageErrorCode =
   | 'truncated'
   | 'tooSmall'
   | 'tooLong'
+  | 'tooLarge'
+  | 'captureFailed'
   | 'storageFull'
   /** The record store refused the write, and has already told the user why. */
   | 'recordRejected';

@@ -23,3 +23,7 @@ export function getPageFileNames(imageFileName: string): string[] {
 export function getFileOwnerId(fileName: string): string {
   return fileName.split(OWNER_SEPARATOR)[0];
 }
+
+export function isStudentFile(fileName: string, studentId: string): boolean {
+  return fileName.startsWith(studentId + OWNER_SEPARATOR);
+}

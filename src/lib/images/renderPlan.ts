@@ -1,3 +1,4 @@
+import { clamp } from '../page/geometry';
 import type { Box, Size } from '../page/types';
 import type { RenderOptions } from './types';
 
@@ -9,8 +10,8 @@ export interface RenderPlan {
 }
 
 function clampSpan(start: number, length: number, limit: number): [number, number] {
-  const clampedStart = Math.min(Math.max(Math.round(start), 0), limit - 1);
-  const clampedEnd = Math.min(Math.max(Math.round(start + length), clampedStart + 1), limit);
+  const clampedStart = clamp(Math.round(start), 0, limit - 1);
+  const clampedEnd = clamp(Math.round(start + length), clampedStart + 1, limit);
   return [clampedStart, clampedEnd - clampedStart];
 }
 

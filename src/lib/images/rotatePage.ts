@@ -1,6 +1,7 @@
 import { type PageCapture, replacePageImage } from '../store/pages';
+import { discardPageFiles } from './deletion';
 import { PageError } from './pageError';
-import { discardPageFiles, type PageServices, savePageImage } from './savePageImage';
+import { type PageServices, savePageImage } from './savePageImage';
 import { withResource } from './withResource';
 
 /**

@@ -1,8 +1,9 @@
 import type { Services } from '../services';
 import type { PageImageFields } from '../store/pages';
+import { discardPageFiles } from './deletion';
 import { PageError } from './pageError';
-import { getImageFileName, getPageFileNames, getThumbnailFileName } from './pageFileNames';
-import type { RenderOptions, SourceImage } from './types';
+import { getImageFileName, getThumbnailFileName } from './pageFileNames';
+import type { ImageEditor, PhotoEdits, RenderedImage, SourceImage } from './types';
 import { withResource } from './withResource';
 
 export const MAX_PAGE_SIDE = 3000;
@@ -14,36 +15,31 @@ export type PageServices = Pick<
   'database' | 'imageEditor' | 'pageImages' | 'temporaryFiles'
 >;
 
-/** Never rejects: files that remain have no record, so the next launch removes them. */
-export async function discardPageFiles(
-  { pageImages }: PageServices,
-  imageFileName: string,
-): Promise<void> {
-  await pageImages.removeFiles(getPageFileNames(imageFileName)).catch(() => undefined);
+function renderThumbnail(imageEditor: ImageEditor, uri: string): Promise<RenderedImage> {
+  return withResource(imageEditor.openImage(uri), (image) => image.renderImage(THUMBNAIL_OPTIONS));
 }
 
 function writePageFiles(
   { imageEditor, pageImages }: PageServices,
   localUri: string,
   source: SourceImage,
-  edits: RenderOptions,
+  edits: PhotoEdits,
 ): Promise<PageImageFields> {
   const options = { ...edits, maxSide: MAX_PAGE_SIDE, quality: PAGE_QUALITY };
-  return withResource(source.renderImage(options), async ({ uri, width, height }) => {
-    await pageImages.saveImage(localUri, uri);
-    await withResource(imageEditor.openImage(uri), (pageImage) =>
-      withResource(pageImage.renderImage(THUMBNAIL_OPTIONS), (thumbnail) =>
-        pageImages.saveImage(getThumbnailFileName(localUri), thumbnail.uri),
-      ),
-    );
-    return { localUri, width, height };
-  });
+  // Both are rendered before either is saved, which keeps the time without a record short.
+  return withResource(source.renderImage(options), ({ uri, width, height }) =>
+    withResource(renderThumbnail(imageEditor, uri), async (thumbnail) => {
+      await pageImages.saveImage(localUri, uri);
+      await pageImages.saveImage(getThumbnailFileName(localUri), thumbnail.uri);
+      return { localUri, width, height };
+    }),
+  );
 }
 
 interface SaveRequest<Result> {
   studentId: string;
   source: SourceImage;
-  edits: RenderOptions;
+  edits: PhotoEdits;
   /** Returns null when the record was not written. */
   writeRecord: (image: PageImageFields) => Result | null;
 }

@@ -6,9 +6,11 @@ export interface TemporaryFiles {
   /** Returns a JPEG file as the value that this platform's `FormData.append` takes. */
   createUploadPart(uri: string): Promise<Blob>;
   /** Returns the URI of the new file. */
-  writePng(bytes: Uint8Array<ArrayBuffer>): string;
+  writePng(bytes: ArrayBuffer): string;
   /** Never throws. */
   removeFile(uri: string): void;
+  /** Returns whether there is too little space for a photo. */
+  isStorageFull(): boolean;
 }
 
 /** `uri` is valid until `release` is called. */
@@ -20,6 +22,11 @@ export interface ImageHandle {
 /** An encoded image in a temporary file, which `release` deletes. */
 export interface RenderedImage extends ImageHandle, Size {
   readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+/** A temporary file from the camera; the size has its EXIF orientation applied. */
+export interface CapturedPhoto extends Size {
+  uri: string;
 }
 
 /** Applied in this order: crop, resize, rotate. */
@@ -37,6 +44,8 @@ export interface RenderOptions {
   /** JPEG quality, from 0 to 1. */
   quality?: number;
 }
+
+export type PhotoEdits = Pick<RenderOptions, 'crop' | 'quarterTurns'>;
 
 /** An open image, with its EXIF orientation applied. */
 export interface SourceImage extends Size {
@@ -63,4 +72,11 @@ export interface PageImageStore {
   listFileNames(): Promise<string[]>;
   /** Ignores names that do not exist. */
   removeFiles(fileNames: string[]): Promise<void>;
+}
+
+/** Each method resolves to the URI of a temporary copy, or to null when no photo was chosen. */
+export interface PhotoPicker {
+  pickPhoto(studentId: string): Promise<string | null>;
+  /** Returns, once, the photo that this student chose after Android had closed the app. */
+  takePendingPhoto(studentId: string): Promise<string | null>;
 }

@@ -13,6 +13,7 @@ import { getBackendUrl } from './backendUrl';
 import { clipPlayer } from './clipPlayer';
 import { createExitInterceptor } from './exitInterceptor';
 import { createImageServices } from './images/createImageServices';
+import { createPhotoPicker } from './images/photoPicker';
 import { createMmkvStorage } from './mmkvStorage';
 import { speechEngine } from './speechEngine';
 import { startSendQueue } from './startSendQueue';
@@ -33,6 +34,7 @@ export function createServices(): Services {
     exitInterceptor: createExitInterceptor(),
     recognizer: createHttpRecognizer(apiClient, imageServices.temporaryFiles),
     sendQueue: startSendQueue(database, createMailApi(apiClient)),
+    photoPicker: createPhotoPicker(database),
     speech: createSpeechService({
       engine: speechEngine,
       clipPlayer,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDatabase } from './localDatabase';
 import type { PersistedStore } from './persistedStore';
+import { openProfileStore } from './profiles';
 import { appendRecord, removeRecord, updateRecord } from './recordList';
 import { getStudentKey } from './storageKeys';
 import { defineListFormat } from './valueFormat';
@@ -26,19 +27,25 @@ export function getPageKey(studentId: string, pageId: string, ...path: string[])
   return getStudentKey(studentId, 'page-state', pageId, ...path);
 }
 
+export function getPageListKey(studentId: string): string {
+  return getStudentKey(studentId, 'pages');
+}
+
 /** Opens a student's pages, oldest first. */
 export function openPageStore(
   database: LocalDatabase,
   studentId: string,
 ): PersistedStore<PageCapture[]> {
-  return database.openStore(getStudentKey(studentId, 'pages'), pageListFormat);
+  return database.openStore(getPageListKey(studentId), pageListFormat);
 }
 
-/** Returns the new page, or null when the write failed. */
+/** Returns the new page, or null when its student has been deleted or the write failed. */
 export function addPage(
   database: LocalDatabase,
   fields: Omit<PageCapture, 'id' | 'createdAt'>,
 ): PageCapture | null {
+  const profiles = openProfileStore(database).getValue();
+  if (!profiles.some(({ id }) => id === fields.studentId)) return null;
   const createdAt = database.getCurrentTime().toISOString();
   const page = { ...fields, id: database.createId(), createdAt };
   return appendRecord(openPageStore(database, page.studentId), page) ? page : null;

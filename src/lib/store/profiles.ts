@@ -7,6 +7,8 @@ import { appendRecord, removeRecord, updateRecord } from './recordList';
 import { getStudentKey } from './storageKeys';
 import { defineListFormat } from './valueFormat';
 
+export const PROFILE_LIST_KEY = 'profiles';
+
 export const SPEECH_RATE_RANGE = { min: 0.3, max: 1, step: 0.05 } as const;
 export const TRACKER_OPACITY_RANGE = { min: 0.2, max: 0.9, step: 0.05 } as const;
 export const TRACKER_HEIGHT_RANGE = { min: 20, max: 80, step: 2 } as const;
@@ -39,7 +41,7 @@ export type KeyboardLayout = StudentProfile['keyboardLayout'];
 export type PhonicsModel = StudentProfile['phonicsModel'];
 
 export function openProfileStore(database: LocalDatabase): PersistedStore<StudentProfile[]> {
-  return database.openStore('profiles', profileListFormat);
+  return database.openStore(PROFILE_LIST_KEY, profileListFormat);
 }
 
 function findLeastUsedCardColor(profiles: readonly StudentProfile[]): string {

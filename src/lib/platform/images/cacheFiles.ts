@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system';
 
 import type { TemporaryFiles } from '../../images/types';
 
+const MIN_FREE_BYTE_COUNT = 30_000_000;
+
 export const cacheFiles: TemporaryFiles = {
   readBytes: (uri) => new File(uri).bytes(),
 
@@ -12,7 +14,7 @@ export const cacheFiles: TemporaryFiles = {
 
   writePng(bytes) {
     const file = new File(Paths.cache, `${randomUUID()}.png`);
-    file.write(bytes);
+    file.write(new Uint8Array(bytes));
     return file.uri;
   },
 
@@ -23,4 +25,6 @@ export const cacheFiles: TemporaryFiles = {
       // The system may have emptied the cache directory already.
     }
   },
+
+  isStorageFull: () => Paths.availableDiskSpace < MIN_FREE_BYTE_COUNT,
 };

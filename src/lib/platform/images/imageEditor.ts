@@ -6,13 +6,13 @@ import {
 } from 'expo-image-manipulator';
 import { Image, Platform } from 'react-native';
 
+import { QUARTER_TURN_DEGREES } from '../../images/cropGeometry';
 import { planRender } from '../../images/renderPlan';
 import type { ImageEditor, RenderedImage, RenderOptions, TemporaryFiles } from '../../images/types';
 import { withResource } from '../../images/withResource';
 import type { Size } from '../../page/types';
 
 const DEFAULT_QUALITY = 0.9;
-const QUARTER_TURN_DEGREES = 90;
 
 interface DecodedImage {
   source: string | ImageRef;

@@ -8,4 +8,6 @@ export const objectUrlFiles: TemporaryFiles = {
   createUploadPart: async (uri) => (await fetch(uri)).blob(),
   writePng: (bytes) => URL.createObjectURL(new Blob([bytes], { type: 'image/png' })),
   removeFile: (uri) => URL.revokeObjectURL(uri),
+  // Object URLs use no storage quota.
+  isStorageFull: () => false,
 };

@@ -1,0 +1,1 @@
+export { CameraAccessScreen as default } from '../../components/capture/CameraAccessScreen';

@@ -1,0 +1,72 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { spacing } from '../../design/dimensions';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
+import { useServices } from '../../hooks/useServices';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { useStudent } from '../../hooks/useStudent';
+import { formatPageDate } from '../../lib/images/formatPageDate';
+import { openPageStore } from '../../lib/store/pages';
+import { EmptyState } from '../EmptyState';
+import { PageListTitle } from './PageListTitle';
+import { PageRow } from './PageRow';
+
+/** Rows are mounted within this many screen heights, centred on the visible one. */
+const WINDOW_SIZE = 5;
+const BATCH_ROW_COUNT = 4;
+
+/** The active student's pages, newest first, scrolling together with `header`. */
+export function PageList({ header }: { header: ReactNode }): ReactNode {
+  const { database } = useServices();
+  const storedPages = useStoredValue(openPageStore(database, useStudent().id));
+  const pages = useMemo(() => [...storedPages].reverse(), [storedPages]);
+  const [isEditing, setIsEditing] = useState(false);
+  const [swipedPageId, setSwipedPageId] = useState<string | null>(null);
+
+  const selectSwipedPage = useCallback((pageId: string | null) => {
+    setIsEditing(false);
+    setSwipedPageId(pageId);
+  }, []);
+  useFocusEffect(useCallback(() => () => selectSwipedPage(null), [selectSwipedPage]));
+
+  function toggleEditing(): void {
+    setIsEditing(!isEditing);
+    setSwipedPageId(null);
+  }
+
+  return (
+    <FlatList
+      data={pages}
+      windowSize={WINDOW_SIZE}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      contentContainerStyle={[styles.content, useColumnStyle()]}
+      ListHeaderComponent={
+        <>
+          {header}
+          {pages.length > 0 && <PageListTitle isEditing={isEditing} onToggle={toggleEditing} />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="book-open"
+          title="No pages yet"
+          message="Take a photo of your book, and it will be here next time."
+        />
+      }
+      renderItem={({ item: page }) => (
+        <PageRow
+          page={page}
+          dateText={formatPageDate(page.createdAt, database.getCurrentTime())}
+          isDeleteVisible={isEditing || page.id === swipedPageId}
+          onSwipe={selectSwipedPage}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { spacing } from '../../design/dimensions';
+import { useSwipeAction } from '../../hooks/capture/useSwipeAction';
+import type { PageCapture } from '../../lib/store/pages';
+import { DELETE_BUTTON_WIDTH, DeletePageButton } from './DeletePageButton';
+import { PageCard } from './PageCard';
+
+const ACTION_WIDTH = DELETE_BUTTON_WIDTH + spacing.xs;
+
+interface PageRowProps {
+  page: PageCapture;
+  dateText: string;
+  isDeleteVisible: boolean;
+  /** Receives the page's id after a swipe that shows Delete, and null after one that hides it. */
+  onSwipe: (pageId: string | null) => void;
+}
+
+export const PageRow = memo(function PageRow({
+  page,
+  dateText,
+  isDeleteVisible,
+  onSwipe,
+}: PageRowProps): ReactNode {
+  const { gesture, revealedWidth, isSwiping } = useSwipeAction(
+    ACTION_WIDTH,
+    isDeleteVisible,
+    useCallback((isOpen) => onSwipe(isOpen ? page.id : null), [onSwipe, page.id]),
+  );
+  const actionStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
+
+  function openPage(): void {
+    if (!isSwiping) router.navigate(`/page/${page.id}`);
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View testID="page-row" collapsable={false} style={styles.row}>
+        <PageCard
+          page={page}
+          dateText={dateText}
+          hasChevron={!isDeleteVisible}
+          onPress={openPage}
+        />
+        <Animated.View style={[styles.action, actionStyle]}>
+          {(isDeleteVisible || isSwiping) && <DeletePageButton page={page} />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: spacing.sm },
+  action: { overflow: 'hidden' },
+});

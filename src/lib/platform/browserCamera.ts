@@ -1,0 +1,23 @@
+import { MAX_PAGE_SIDE } from '../images/savePageImage';
+
+/**
+ * Sets up the video element inside `container` for reading a page, and resolves once it has a frame
+ * to capture. expo-camera opens the camera at 640×480, and crops and mirrors the preview, with no
+ * option for any of them.
+ */
+export async function prepareBrowserCamera(container: HTMLElement | null): Promise<void> {
+  const video = container?.querySelector('video');
+  if (!video) return;
+  video.style.objectFit = 'contain';
+  if (video.readyState < video.HAVE_ENOUGH_DATA) {
+    await new Promise((resolve) =>
+      video.addEventListener('canplaythrough', resolve, { once: true }),
+    );
+  }
+  video.style.transform = 'none';
+  const [track] = (video.srcObject as MediaStream).getVideoTracks();
+  // A camera that refuses still works at its default resolution.
+  await track
+    .applyConstraints({ width: MAX_PAGE_SIDE, height: MAX_PAGE_SIDE })
+    .catch(() => undefined);
+}
