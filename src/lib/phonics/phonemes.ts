@@ -17,7 +17,7 @@ const CLIP_PHONEMES = new Set(['AE', 'EH', 'IH', 'UH', 'AW', 'NG', 'ZH']);
 
 const VOWEL_ROWS: SoundRow[] = [
   ['AE', 'the first sound in apple', 'apple', 'a'],
-  ['EH', 'the first sound in elephant', 'elephant', 'e'],
+  ['EH', 'the first sound in elf', 'elf', 'e'],
   ['IH', 'the first sound in itch', 'itch', 'i'],
   ['AA', 'aah', 'octopus', 'o'],
   ['AH', 'uh', 'up', 'u'],
