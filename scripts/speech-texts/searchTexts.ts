@@ -19,7 +19,7 @@ const ACCEPTED_VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/N S$/, 'N T S'],
 ];
 
-function getPronunciation({ syllables }: SpeechTarget): string {
+export function getPronunciation({ syllables }: SpeechTarget): string {
   return addMissingVowel(syllables.flat()).join(' ');
 }
 
@@ -29,7 +29,7 @@ function getCandidates({ syllables, stressedIndex }: SpeechTarget): string[] {
     : getSyllableCandidates(addMissingVowel(syllables[0]));
 }
 
-function createVariant(target: SpeechTarget): SpeechTarget {
+export function createVariant(target: SpeechTarget): SpeechTarget {
   const syllables = target.syllables.map((phonemes) =>
     ACCEPTED_VARIANTS.reduce(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),
