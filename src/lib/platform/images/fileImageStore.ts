@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PageImageStore } from '../../images/types';
 
-/** plugins/withPageBackupExclusion.js keeps this directory out of backups. */
+/** plugins/withPageBackupExclusion.ts keeps this directory out of backups. */
 const PAGE_DIRECTORY_NAME = 'pages';
 
 function openPageDirectory(): Directory {
