@@ -3,19 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { controlSizes, spacing } from '../../design/dimensions';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 import { IconButton } from '../IconButton';
 
 interface PageControlsProps {
   viewer: PageViewerState;
-  /** Whether Next line is the screen's primary action. */
-  isPrimary: boolean;
+  nextLineVariant: ButtonProps['variant'];
   /** Shown in place of the line arrows while the tracker card and the pointer are off. */
-  prompt?: string;
+  placeholder?: ReactNode;
 }
 
-export function PageControls({ viewer, isPrimary, prompt }: PageControlsProps): ReactNode {
+export function PageControls({
+  viewer,
+  nextLineVariant,
+  placeholder,
+}: PageControlsProps): ReactNode {
   const { canStep, stepLine } = viewer.guide;
   const { isRotating, startRotation } = viewer.rotation;
   return (
@@ -34,16 +36,14 @@ export function PageControls({ viewer, isPrimary, prompt }: PageControlsProps): 
           <Button
             label="Next line"
             icon="arrow-down"
-            variant={isPrimary ? 'primary' : 'secondary'}
+            variant={nextLineVariant}
             isDisabled={!canStep(1)}
             onPress={() => stepLine(1)}
             style={styles.nextButton}
           />
         </>
       ) : (
-        <AppText color="secondaryText" maxScale={1.25} isCentered style={styles.prompt}>
-          {prompt}
-        </AppText>
+        <View style={styles.placeholder}>{placeholder}</View>
       )}
     </View>
   );
@@ -53,10 +53,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: controlSizes.childButton,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
   upButton: { flexGrow: 1 },
-  nextButton: { flexGrow: 2, flexShrink: 1 },
-  prompt: { flex: 1, marginRight: controlSizes.roundButton + spacing.xs },
+  nextButton: { flexGrow: 2 },
+  placeholder: { flex: 1, marginRight: controlSizes.roundButton + spacing.xs },
 });

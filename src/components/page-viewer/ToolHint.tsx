@@ -1,45 +1,56 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { cornerRadii, spacing } from '../../design/dimensions';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
-import { useToolHint } from '../../hooks/page-viewer/useToolHint';
+import { HINTS, useFirstUseHint } from '../../hooks/page-viewer/useFirstUseHint';
 import { usePalette } from '../../hooks/usePalette';
+import { toScreenPoint } from '../../lib/page/viewTransform';
 import { AppText } from '../AppText';
 
+const MIN_TOP_CLEARANCE = 110;
+
+/** A tool's first-use hint, over the page. The page's own hint is always among the controls. */
 export function ToolHint({ viewer }: { viewer: PageViewerState }): ReactNode {
   const { selection } = viewer.wordWindow;
-  const { bottomInset, pageSize } = viewer.pageTransform.viewport;
+  const { viewport, animatedTransform } = viewer.pageTransform;
+  const { animatedEdge } = viewer.guide;
   const palette = usePalette();
-  const hint = useToolHint({
+  const hintId = useFirstUseHint({
     wordWindow: selection !== null && !selection.isKeyboardOpen,
     tracker: viewer.tools.isTrackerOn,
     pointer: viewer.tools.isPointerOn,
   });
-  // The hint keeps away from the framed word, and from the first line, where the other tools start.
-  const isAtTop = selection !== null && selection.frame.y > pageSize.height / 3;
+  // The hint keeps clear of the framed word or the current line.
+  const frame = selection?.frame;
+  const positionStyle = useAnimatedStyle(() => {
+    const { y } = toScreenPoint(animatedTransform.get(), frame ?? animatedEdge.get());
+    return { justifyContent: y > MIN_TOP_CLEARANCE ? 'flex-start' : 'flex-end' };
+  });
   return (
-    <View
+    <Animated.View
       aria-live="polite"
-      style={[styles.region, isAtTop ? { top: 0 } : { bottom: bottomInset }]}
+      style={[styles.region, { bottom: viewport.bottomInset }, positionStyle]}
     >
-      {hint !== null && (
+      {hintId !== null && hintId !== 'page' && (
         <AppText
-          color="background"
+          color="handle"
           maxScale={1.25}
           isCentered
-          style={[styles.hint, { backgroundColor: palette.text }]}
+          style={[styles.hint, { backgroundColor: palette.cardText }]}
         >
-          {hint}
+          {HINTS[hintId]}
         </AppText>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   region: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     alignItems: 'center',

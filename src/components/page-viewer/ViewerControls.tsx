@@ -3,38 +3,54 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutSizes, spacing } from '../../design/dimensions';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
+import { HINTS } from '../../hooks/page-viewer/useFirstUseHint';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { EmptyState } from '../EmptyState';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { PageControls } from './PageControls';
 import { WordPanel } from './WordPanel';
 
 const MIN_TABLET_SIDE = 600;
-const PROMPT = 'Tap a hard word';
 
 /** The word panel and the line arrows. A phone has room for only one of them at a time. */
 export function ViewerControls({ viewer }: { viewer: PageViewerState }): ReactNode {
   const { width, height, isLandscape } = useWindowLayout();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isTallPanel = isTablet && isLandscape;
   const { selection } = viewer.wordWindow;
-  const hasPanel = selection !== null && selection.status !== 'placing';
-  const hasPageControls = !hasPanel || (isTablet && !selection.isKeyboardOpen);
+  const hasWordPanel = selection !== null && selection.status !== 'placing';
+  const hasLineArrows = viewer.tools.activeCount > 0;
+  const style = [styles.controls, isLandscape && styles.sidePanel, isTallPanel && styles.tallPanel];
+
+  if (hasWordPanel) {
+    return (
+      <View style={style}>
+        <WordPanel viewer={viewer} selection={selection} isTall={isTallPanel} />
+        {isTablet && hasLineArrows && !selection.isKeyboardOpen && (
+          <PageControls viewer={viewer} nextLineVariant="secondary" />
+        )}
+      </View>
+    );
+  }
+
+  const prompt = (
+    <AppText color="secondaryText" maxScale={1.25} isCentered>
+      {HINTS.page}
+    </AppText>
+  );
   return (
-    <View
-      style={[
-        styles.controls,
-        isLandscape && styles.sidePanel,
-        isLandscape && isTablet && styles.tabletSidePanel,
-      ]}
-    >
-      {hasPanel && <WordPanel viewer={viewer} selection={selection} />}
-      {!hasPanel && isLandscape && <EmptyState icon="crop" title={PROMPT} />}
-      {hasPageControls && (
-        <PageControls
-          viewer={viewer}
-          isPrimary={!hasPanel}
-          prompt={hasPanel || isLandscape ? undefined : PROMPT}
-        />
+    <View style={style}>
+      {isLandscape && (
+        <View style={styles.placeholder}>
+          <Icon name="crop" size="xl" color="secondaryText" />
+          {prompt}
+        </View>
       )}
+      <PageControls
+        viewer={viewer}
+        nextLineVariant="primary"
+        placeholder={!isLandscape && prompt}
+      />
     </View>
   );
 }
@@ -48,5 +64,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   sidePanel: { flex: 1 },
-  tabletSidePanel: { padding: spacing.lg },
+  tallPanel: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 });

@@ -11,16 +11,18 @@ import { createPlacingSelection } from '../../lib/page/wordSelection';
 import { IconButton } from '../IconButton';
 import { ToolButton } from '../ToolButton';
 
+const MIN_WIDTH_FOR_FULL_GAPS = 390;
+
 export function ViewerToolbar({ viewer }: { viewer: PageViewerState }): ReactNode {
   const { viewport, getTransform } = viewer.pageTransform;
   const { selection, setSelection } = viewer.wordWindow;
   const { isTrackerOn, isPointerOn, toggleTool } = viewer.tools;
-  const gap = viewport.width < layoutSizes.compactWidth ? spacing.xxs : spacing.xs;
+  const gap = viewport.width < MIN_WIDTH_FOR_FULL_GAPS ? spacing.xxs : spacing.xs;
 
   function toggleWordWindow(): void {
     const transform = getTransform();
     const center = { ...getCenter(getVisibleBox(transform, viewport)), scale: transform.scale };
-    const frame = getDefaultFrame(center, viewport.pageSize);
+    const frame = getDefaultFrame(viewer.layout, center);
     setSelection(selection ? null : createPlacingSelection(frame));
   }
 
@@ -68,5 +70,5 @@ const styles = StyleSheet.create({
   // Widths are fixed shares, or a label that turns bold would move its neighbors.
   windowButton: { flex: 39 },
   trackerButton: { flex: 37 },
-  pointerButton: { flex: 24 },
+  pointerButton: { flex: 24, minWidth: 74 },
 });

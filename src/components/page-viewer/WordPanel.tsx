@@ -19,9 +19,11 @@ const MIN_CHIP_WIDTH = 140;
 interface WordPanelProps {
   viewer: PageViewerState;
   selection: WordSelection;
+  /** A tall panel has Close in its corner, which leaves its full width to the crop. */
+  isTall: boolean;
 }
 
-export function WordPanel({ viewer, selection }: WordPanelProps): ReactNode {
+export function WordPanel({ viewer, selection, isTall }: WordPanelProps): ReactNode {
   const { setSelection, confirmWord } = viewer.wordWindow;
   const { frame, word, status, isKeyboardOpen } = selection;
   const { height, isLandscape } = useWindowLayout();
@@ -30,11 +32,13 @@ export function WordPanel({ viewer, selection }: WordPanelProps): ReactNode {
       CROP_HEIGHT_SHARES[isLandscape ? 'landscape' : 'portrait'] *
       (isKeyboardOpen ? CROP_SCALE_WITH_KEYBOARD : 1),
   );
+  const closeButton = <IconButton icon="x" label="Close" onPress={() => setSelection(null)} />;
   return (
     <View style={[styles.panel, isLandscape && styles.sidePanel]}>
+      {isTall && <View style={styles.corner}>{closeButton}</View>}
       <View style={styles.row}>
-        <EnlargedCrop page={viewer.page} frame={frame} height={cropHeight} />
-        <IconButton icon="x" label="Close" onPress={() => setSelection(null)} />
+        <EnlargedCrop page={viewer.page} layout={viewer.layout} frame={frame} height={cropHeight} />
+        {!isTall && closeButton}
       </View>
       <View style={[styles.row, styles.wrappingRow]}>
         <WordChip
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
   sidePanel: { flex: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: spacing.xs },
+  corner: { position: 'absolute', top: 0, right: 0 },
   wrappingRow: { flexWrap: 'wrap' },
   chip: { flexGrow: 2, flexBasis: MIN_CHIP_WIDTH },
   confirmButton: { flexGrow: 1 },

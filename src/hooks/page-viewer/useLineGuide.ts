@@ -16,8 +16,10 @@ import {
   type LineGuide,
   stepGuide,
 } from '../../lib/page/lineGuide';
+import { padBox } from '../../lib/page/geometry';
+import type { ViewerLayout } from '../../lib/page/loadPageLayout';
 import type { LineEdge } from '../../lib/page/overlayGeometry';
-import type { Box, PageLayout, Point } from '../../lib/page/types';
+import type { Box, Point } from '../../lib/page/types';
 import { followDrop, followStep, zoomToGuide } from '../../lib/page/guideScrolling';
 import { getVisibleBox } from '../../lib/page/viewTransform';
 import type { PageTransform } from './usePageTransform';
@@ -37,24 +39,21 @@ export interface LineGuideControls {
 }
 
 interface LineGuideOptions {
-  /** Null while detection runs. */
-  layout: PageLayout | null;
+  layout: ViewerLayout;
   activeToolCount: number;
+  /** A page's first guide starts on the line of this frame, if there is one. */
+  frame: Box | null;
   pageTransform: PageTransform;
   savedView: SavedPageView;
 }
 
 /** Holds the line that the tracker card and the pointer share, and keeps it in view. */
 export function useLineGuide(options: LineGuideOptions): LineGuideControls {
-  const { activeToolCount, savedView } = options;
-  const { viewport, getTransform, setTransform } = options.pageTransform;
-  const { pageSize } = viewport;
-  const layout = useMemo(
-    () => options.layout ?? { ...pageSize, lines: [] },
-    [options.layout, pageSize],
-  );
+  const { layout, activeToolCount, frame, savedView } = options;
+  const { viewport, getTransform, setTransform, followFrame } = options.pageTransform;
+
   const [savedGuide, setSavedGuide] = useState(savedView.initialView.guide);
-  const guide = savedGuide ?? getInitialGuide(layout, { x: 0, y: 0, ...pageSize });
+  const guide = savedGuide ?? getInitialGuide(layout, { x: 0, y: 0, ...viewport.pageSize });
   const animatedEdge = useSharedValue(guide.edge);
   const animatedPointer = useSharedValue(guide.pointer);
 
@@ -94,20 +93,19 @@ export function useLineGuide(options: LineGuideOptions): LineGuideControls {
   const updateZoom = useEffectEvent(() => {
     const previous = zoomedState.current;
     zoomedState.current = { activeToolCount, width: viewport.width };
-    const isResized = activeToolCount > 0 && viewport.width !== previous.width;
-    if (
-      activeToolCount <= previous.activeToolCount &&
-      !isResized &&
-      (savedGuide || activeToolCount === 0)
-    )
-      return;
-    const nextGuide = savedGuide ?? getInitialGuide(layout, getVisiblePageBox());
+    const hasChanged =
+      activeToolCount > previous.activeToolCount || viewport.width !== previous.width;
+    if (activeToolCount === 0 || (savedGuide && !hasChanged)) return;
+    // Only the middle of the frame is used, since its padding reaches into the adjacent lines.
+    const startBox = frame ? padBox(frame, 0, -frame.height / 3) : getVisiblePageBox();
+    const nextGuide = savedGuide ?? getInitialGuide(layout, startBox);
     moveGuide(nextGuide);
     setTransform(zoomToGuide({ transform: getTransform(), viewport, layout }, nextGuide));
+    followFrame();
   });
   useEffect(() => {
-    if (options.layout) updateZoom();
-  }, [options.layout, activeToolCount, viewport.width]);
+    if (!layout.isPending) updateZoom();
+  }, [layout, activeToolCount, viewport.width]);
 
   return {
     animatedEdge,

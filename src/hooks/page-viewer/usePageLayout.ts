@@ -1,25 +1,21 @@
 import { useEffect, useState } from 'react';
 
-import { loadPageLayout } from '../../lib/page/loadPageLayout';
-import type { PageLayout } from '../../lib/page/types';
+import { loadPageLayout, type ViewerLayout } from '../../lib/page/loadPageLayout';
 import { useServices } from '../useServices';
 import type { OpenPage } from './useOpenPage';
 
-/** Returns null until detection ends, and a layout with no lines if it fails. */
-export function usePageLayout(
-  { record, source }: OpenPage,
-  isOnScreen: boolean,
-): PageLayout | null {
+/** Detection waits for `isOnScreen`, so that it never delays the page. */
+export function usePageLayout({ record, source }: OpenPage, isOnScreen: boolean): ViewerLayout {
   const { pageImages } = useServices();
-  const [layout, setLayout] = useState<PageLayout | null>(null);
-  const imageFileName = record.localUri;
+  const { width, height, localUri: imageFileName } = record;
+  const [layout, setLayout] = useState<ViewerLayout>({ width, height, lines: [], isPending: true });
 
   useEffect(() => {
     if (!isOnScreen) return;
     const controller = new AbortController();
     const { signal } = controller;
     loadPageLayout({ pageImages, imageFileName, source, signal }).then(setLayout, () => {
-      if (!signal.aborted) setLayout({ width: source.width, height: source.height, lines: [] });
+      if (!signal.aborted) setLayout((emptyLayout) => ({ ...emptyLayout, isPending: false }));
     });
     return () => controller.abort();
   }, [pageImages, imageFileName, source, isOnScreen]);

@@ -20,6 +20,8 @@ export interface PageTransform {
   getTransform: () => ViewTransform;
   /** Animates to `transform`, and remembers it for the page. */
   setTransform: (transform: ViewTransform) => void;
+  /** Scrolls the frame, if there is one, back into view. */
+  followFrame: () => void;
   /** While the page is locked its animations are deferred, so that nothing moves under a finger. */
   setIsLocked: (isLocked: boolean) => void;
 }
@@ -51,6 +53,13 @@ export function usePageTransform(
     animateTransform(getTransform());
   }
 
+  function followFrame(): void {
+    zoom.current = frame
+      ? toPageZoom(revealFrame(getTransform(), viewport, frame), viewport)
+      : savedZoom.current;
+    animateTransform(getTransform());
+  }
+
   function setIsLocked(isLocked: boolean): void {
     const deferredTransform = lock.current?.deferredTransform;
     lock.current = isLocked ? { deferredTransform } : null;
@@ -60,13 +69,8 @@ export function usePageTransform(
   const handleResize = useEffectEvent(() => animatedTransform.set(getTransform()));
   useLayoutEffect(() => handleResize(), [viewport.width, viewport.height]);
 
-  const followFrame = useEffectEvent(() => {
-    zoom.current = frame
-      ? toPageZoom(revealFrame(getTransform(), viewport, frame), viewport)
-      : savedZoom.current;
-    animateTransform(getTransform());
-  });
-  useEffect(() => followFrame(), [frame, viewport]);
+  const handleFrameChange = useEffectEvent(followFrame);
+  useEffect(() => handleFrameChange(), [frame, viewport]);
 
-  return { viewport, animatedTransform, getTransform, setTransform, setIsLocked };
+  return { viewport, animatedTransform, getTransform, setTransform, followFrame, setIsLocked };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { LINE_END_MARGIN } from '../../lib/page/guideScrolling';
-import type { PageLayout } from '../../lib/page/types';
+import type { ViewerLayout } from '../../lib/page/loadPageLayout';
 import type { Viewport } from '../../lib/page/viewTransform';
 import { type GuideTools, useGuideTools } from './useGuideTools';
 import { type LineGuideControls, useLineGuide } from './useLineGuide';
@@ -13,8 +13,7 @@ import { useWordWindow, type WordWindow } from './useWordWindow';
 
 export interface PageViewerState {
   page: OpenPage;
-  /** Null while detection runs. */
-  layout: PageLayout | null;
+  layout: ViewerLayout;
   pageTransform: PageTransform;
   wordWindow: WordWindow;
   tools: GuideTools;
@@ -24,7 +23,7 @@ export interface PageViewerState {
 
 export function usePageViewer(
   page: OpenPage,
-  layout: PageLayout | null,
+  layout: ViewerLayout,
   { width, height, bottomInset }: Pick<Viewport, 'width' | 'height' | 'bottomInset'>,
 ): PageViewerState {
   const { record } = page;
@@ -36,9 +35,10 @@ export function usePageViewer(
     const pageSize = { width: record.width, height: record.height };
     return { width, height, bottomInset, overscroll, pageSize };
   }, [width, height, bottomInset, overscroll, record]);
-  const pageTransform = usePageTransform(viewport, wordWindow.selection?.frame ?? null, savedView);
+  const frame = wordWindow.selection?.frame ?? null;
+  const pageTransform = usePageTransform(viewport, frame, savedView);
   const activeToolCount = tools.activeCount;
-  const guide = useLineGuide({ layout, activeToolCount, pageTransform, savedView });
+  const guide = useLineGuide({ layout, activeToolCount, frame, pageTransform, savedView });
   return {
     page,
     layout,

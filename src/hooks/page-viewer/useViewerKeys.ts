@@ -45,7 +45,7 @@ export function useViewerKeys(viewer: PageViewerState): void {
     const resizeDirection = RESIZE_DIRECTIONS[key];
     if (direction) {
       const step = FRAME_MOVE_STEP * frame.height;
-      const adjacentFrame = layout && findAdjacentFrame(layout, frame, direction);
+      const adjacentFrame = findAdjacentFrame(layout, frame, direction);
       setFrame(adjacentFrame ?? addOffset(frame, { x: direction.x * step, y: direction.y * step }));
     } else if (resizeDirection) {
       setFrame(padBox(frame, resizeDirection * FRAME_RESIZE_STEP * frame.height, 0));

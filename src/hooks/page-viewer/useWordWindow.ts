@@ -2,8 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import type { ViewerLayout } from '../../lib/page/loadPageLayout';
 import { recognizeFramedWord } from '../../lib/page/recognizeFramedWord';
-import type { Box, PageLayout } from '../../lib/page/types';
+import type { Box } from '../../lib/page/types';
 import { findWordFrame } from '../../lib/page/wordFrames';
 import { applyRecognizedWord, type WordSelection } from '../../lib/page/wordSelection';
 import { openSoundOut } from '../sound-out/openSoundOut';
@@ -20,14 +21,14 @@ export interface WordWindow {
 }
 
 /** Holds the Word Window's selection, and recognizes each new frame in place of the last. */
-export function useWordWindow({ record, source }: OpenPage, layout: PageLayout | null): WordWindow {
+export function useWordWindow({ record, source }: OpenPage, layout: ViewerLayout): WordWindow {
   const { recognizer, dictionary } = useServices();
   const [state, setState] = useState<WordSelection | null>(null);
   const animatedFrame = useSharedValue({ x: 0, y: 0, width: 0, height: 0 });
 
   const pendingTap = state?.pendingTap;
   const snappedFrame = useMemo(
-    () => layout && pendingTap && findWordFrame(layout, pendingTap),
+    () => pendingTap && findWordFrame(layout, pendingTap),
     [layout, pendingTap],
   );
   useEffect(() => {
@@ -35,7 +36,7 @@ export function useWordWindow({ record, source }: OpenPage, layout: PageLayout |
   }, [animatedFrame, snappedFrame]);
   const selection = state && snappedFrame ? { ...state, frame: snappedFrame } : state;
 
-  const isAwaitingLayout = pendingTap !== undefined && layout === null;
+  const isAwaitingLayout = pendingTap !== undefined && layout.isPending;
   const requestedFrame =
     selection?.status === 'recognizing' && !isAwaitingLayout && selection.frame;
   const recognizeFrame = useEffectEvent((frame: Box, controller: AbortController) =>

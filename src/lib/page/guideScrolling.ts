@@ -1,4 +1,4 @@
-import { getCenter, getCenterX, getOverlapX } from './detection/boxes';
+import { getBottom, getCenter, getCenterX, getOverlapX } from './detection/boxes';
 import { getQuantile } from './detection/statistics';
 import { findGuideLine, getBlockLines, getLineBounds, type LineGuide } from './lineGuide';
 import type { PageLayout, TextLine } from './types';
@@ -17,7 +17,7 @@ import {
 export const LINE_END_MARGIN = 40;
 const LINE_START_MARGIN = 12;
 /** Print is not enlarged beyond this text height. */
-const COMFORTABLE_TEXT_HEIGHT = 28;
+const COMFORTABLE_TEXT_HEIGHT = 34;
 
 /** A smaller enlargement would move the page without making it easier to read. */
 const MIN_ENLARGEMENT = 1.1;
@@ -52,8 +52,15 @@ function revealGuide(
     top: band.top * height,
     bottom: (1 - band.bottom) * height,
   });
+  // The page scrolls past its bottom edge only for a line that is at that edge.
+  const { scale } = revealed;
+  const contentHeight = Math.max(
+    layout.height * scale,
+    getBottom(box) * scale + viewport.overscroll,
+  );
+  const y = Math.max(revealed.y, Math.min(transform.y, height - contentHeight));
   // Between lines there is no start or end to show.
-  return line ? revealed : { ...revealed, x: transform.x };
+  return { scale, x: line ? revealed.x : transform.x, y };
 }
 
 /**

@@ -1,10 +1,11 @@
 import { getCenterX, getCenterY, getOverlapArea, getRight, getUnion } from './detection/boxes';
 import { getQuantile } from './detection/statistics';
-import { addOffset, clamp, getBoxDistance } from './geometry';
+import { addOffset, clamp, getBoxDistance, getDistance } from './geometry';
 import { getEdgeY, type LineEdge } from './overlayGeometry';
 import type { Box, PageLayout, Point, TextLine } from './types';
 
 // Multiples of a line's text height.
+const EDGE_GAP = 0.08;
 const POINTER_GAP = 0.25;
 const SETTLE_DISTANCE = 1;
 const DEFAULT_LINE_HEIGHT = 1.5;
@@ -25,8 +26,8 @@ export interface LineGuide {
   pointer: Point;
 }
 
-function getLineEdge({ box, bottomY, slope }: TextLine): LineEdge {
-  return { x: getCenterX(box), y: bottomY, slope };
+function getLineEdge({ box, bottomY, slope, textHeight }: TextLine): LineEdge {
+  return { x: getCenterX(box), y: bottomY + EDGE_GAP * textHeight, slope };
 }
 
 export function getLineGuide(line: TextLine): LineGuide {
@@ -40,7 +41,7 @@ export function getLineGuide(line: TextLine): LineGuide {
 
 /** Returns the detected line that `guide` is on; undefined if it is between lines. */
 export function findGuideLine({ lines }: PageLayout, { edge }: LineGuide): TextLine | undefined {
-  return lines.find((line) => getCenterX(line.box) === edge.x && line.bottomY === edge.y);
+  return lines.find((line) => getDistance(getLineEdge(line), edge) === 0);
 }
 
 /** Returns the point at which reading the line of `guide` begins. */
@@ -72,7 +73,9 @@ export function getTypicalLineHeight({ lines, height }: PageLayout): number {
 /** Returns the guide of the first line in `visibleBox`, or one near the top of that box. */
 export function getInitialGuide(layout: PageLayout, visibleBox: Box): LineGuide {
   const { lines, width, height } = layout;
-  const line = lines.find(({ box }) => getOverlapArea(box, visibleBox) > 0) ?? lines[0];
+  const line =
+    lines.find(({ words }) => words.some(({ box }) => getOverlapArea(box, visibleBox) > 0)) ??
+    lines[0];
   if (line) return getLineGuide(line);
   const lineHeight = getTypicalLineHeight(layout);
   const y = Math.min(height, Math.max(0, visibleBox.y) + FIRST_LINE_OFFSET * lineHeight);

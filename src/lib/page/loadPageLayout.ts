@@ -26,6 +26,11 @@ const cacheSchema = z.object({
   layout: sizeSchema.extend({ lines: z.array(lineSchema) }),
 });
 
+/** Has no lines while detection `isPending`, and after it has failed. */
+export interface ViewerLayout extends PageLayout {
+  isPending?: boolean;
+}
+
 interface LayoutRequest {
   pageImages: Pick<PageImageStore, 'readText' | 'writeText'>;
   imageFileName: string;

@@ -14,8 +14,7 @@ export interface RecognitionContext {
   recognizer: Recognizer;
   dictionary: Pick<Dictionary, 'findEntries'>;
   source: SourceImage;
-  /** Null until detection ends. */
-  layout: PageLayout | null;
+  layout: PageLayout;
 }
 
 /** Uploads the region of `frame` only. Rejects when it holds no word. */
@@ -43,7 +42,7 @@ async function recognizeWholeWord(
 ): Promise<string> {
   const { layout, dictionary } = context;
   const text = await recognizeRegion(context, frame, signal);
-  const continuationFrame = text.endsWith('-') && layout && findContinuationFrame(layout, frame);
+  const continuationFrame = text.endsWith('-') && findContinuationFrame(layout, frame);
   if (!continuationFrame) return text;
 
   const continuation = await recognizeRegion(context, continuationFrame, signal);

@@ -1,18 +1,25 @@
 import { getCenter, getCenterX, getRight } from './detection/boxes';
+import { fitLine } from './detection/statistics';
 import { findNearestWord, type WordMatch } from './findNearestWord';
 import { constrainFrame } from './frameGeometry';
-import { padBox } from './geometry';
+import { clamp, getDistance, padBox } from './geometry';
+import { getTypicalLineHeight } from './lineGuide';
 import type { Box, PageLayout, Point, Size, TextLine, WordBox } from './types';
 
 // Multiples of a line's text height.
 const FRAME_PADDING_X = 0.2;
 const FRAME_PADDING_Y = 0.12;
+const MIN_LEVEL_HEIGHT = 1.3;
 /** A frame this close to the end of its line holds the last word. */
 const LINE_END_TOLERANCE = 1;
 
 // Screen points.
 const SNAP_DISTANCE = 24;
-const DEFAULT_FRAME_SIZE = { width: 112, height: 48 };
+const DEFAULT_FRAME_HEIGHT = { min: 24, max: 44 };
+
+const DEFAULT_FRAME_ASPECT_RATIO = 2.5;
+/** A word that is closer to level than this is shown as it is. */
+const MIN_CORRECTED_SLOPE = 0.06;
 
 /** A point in image pixels, with the scale at which it was on screen. */
 export interface PagePoint extends Point {
@@ -24,15 +31,49 @@ function getWordFrame(layout: PageLayout, { textHeight }: TextLine, { box }: Wor
   return constrainFrame(paddedBox, layout);
 }
 
+/** Measured between the word's neighbors, because the slope changes along a curled line. */
+function getWordSlope({ words, slope, textHeight }: TextLine, wordIndex: number): number {
+  const centers = words
+    .slice(Math.max(0, wordIndex - 1), wordIndex + 2)
+    .map(({ box }) => getCenter(box));
+  return fitLine(centers, slope, textHeight ** 2).slope;
+}
+
 function findFramedWord(layout: PageLayout, frame: Box): WordMatch | null {
   return findNearestWord(layout, getCenter(frame), frame.height / 2);
 }
 
-/** Returns a frame around `point`, for where no word is known. */
-export function getDefaultFrame({ x, y, scale }: PagePoint, pageSize: Size): Box {
-  const { width, height } = DEFAULT_FRAME_SIZE;
-  const box = padBox({ x, y, width: 0, height: 0 }, width / 2 / scale, height / 2 / scale);
-  return constrainFrame(box, pageSize);
+/** Returns a frame about one line tall around `point`, for where no word is known. */
+export function getDefaultFrame(layout: PageLayout, { x, y, scale }: PagePoint): Box {
+  const { min, max } = DEFAULT_FRAME_HEIGHT;
+  const height = clamp(
+    layout.lines.length > 0 ? getTypicalLineHeight(layout) : Infinity,
+    min / scale,
+    max / scale,
+  );
+  const width = DEFAULT_FRAME_ASPECT_RATIO * height;
+  return constrainFrame({ x: x - width / 2, y: y - height / 2, width, height }, layout);
+}
+
+/**
+ * Returns the tilt of the word that `frame` is snapped to, in radians, and the size of the word
+ * once it is turned level. A frame set by hand keeps its size and has no tilt.
+ */
+export function getLevelRegion(layout: PageLayout, frame: Box): Size & { angle: number } {
+  const match = findFramedWord(layout, frame);
+  const line = match && layout.lines[match.lineIndex];
+  const isSnapped = line && getDistance(getWordFrame(layout, line, match.word), frame) === 0;
+  const slope = isSnapped ? getWordSlope(line, match.wordIndex) : 0;
+  if (!line || Math.abs(slope) < MIN_CORRECTED_SLOPE) return { ...frame, angle: 0 };
+  const height = Math.max(
+    frame.height - Math.abs(slope) * frame.width,
+    MIN_LEVEL_HEIGHT * line.textHeight,
+  );
+  return {
+    width: frame.width * Math.hypot(1, slope) - Math.abs(slope) * height,
+    height,
+    angle: Math.atan(slope),
+  };
 }
 
 /** Returns the frame of the word on or near `point`, or null if there is none. */

@@ -1,5 +1,6 @@
 import { getBoxDistance } from './geometry';
-import type { Box, PageLayout, Size } from './types';
+import type { ViewerLayout } from './loadPageLayout';
+import type { Box } from './types';
 import { findWordFrame, getDefaultFrame, type PagePoint } from './wordFrames';
 
 /** The state of an open Word Window. */
@@ -27,15 +28,14 @@ export function selectFrame(previous: WordSelection | null, frame: Box): WordSel
   };
 }
 
-/** Returns the selection after a tap on the page; `layout` is null while detection runs. */
+/** Returns the selection after a tap on the page, or null if the window is then closed. */
 export function applyTap(
   previous: WordSelection | null,
   tap: PagePoint,
-  layout: PageLayout | null,
-  pageSize: Size,
+  layout: ViewerLayout,
 ): WordSelection | null {
-  const defaultFrame = getDefaultFrame(tap, pageSize);
-  if (!layout) return { ...selectFrame(previous, defaultFrame), pendingTap: tap };
+  const defaultFrame = getDefaultFrame(layout, tap);
+  if (layout.isPending) return { ...selectFrame(previous, defaultFrame), pendingTap: tap };
 
   const wordFrame = findWordFrame(layout, tap);
   if (wordFrame) return selectFrame(previous, wordFrame);

@@ -1,0 +1,48 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { markHintSeen } from '../../lib/store/seenHints';
+import { useServices } from '../useServices';
+import { useSpokenMessage } from '../useSpokenMessage';
+import { useStudent } from '../useStudent';
+
+const HINT_DURATION_MS = 5000;
+
+export const HINTS = {
+  page: 'Tap a hard word',
+  wordWindow: 'Tap a word, or drag the frame',
+  tracker: 'Slide the card down as you read',
+  pointer: 'Read as far as the pointer',
+};
+
+type HintId = keyof typeof HINTS;
+
+/** Speaks a hint, and returns its id for a moment, the first time that a student uses its tool. */
+export function useFirstUseHint({
+  wordWindow,
+  tracker,
+  pointer,
+}: Record<Exclude<HintId, 'page'>, boolean>): HintId | null {
+  const { database } = useServices();
+  const studentId = useStudent().id;
+  const [hintId, setHintId] = useState<HintId | null>(null);
+  useSpokenMessage(hintId && HINTS[hintId]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const isInUse = { page: true, wordWindow, tracker, pointer };
+      const newHintId = (Object.keys(HINTS) as HintId[]).find(
+        (id) => isInUse[id] && markHintSeen(database, studentId, id),
+      );
+      if (!newHintId) return;
+      setHintId(newHintId);
+      const timeoutId = setTimeout(() => setHintId(null), HINT_DURATION_MS);
+      return () => {
+        clearTimeout(timeoutId);
+        setHintId(null);
+      };
+    }, [database, studentId, wordWindow, tracker, pointer]),
+  );
+
+  return hintId;
+}
