@@ -57,7 +57,7 @@ export function usePageTouchHandlers({
     firstTap.current = { screenPoint, previousSelection: selection };
     setIsAwaitingSecondTap(true);
     const tap = { ...toImagePoint(transform, screenPoint), scale: transform.scale };
-    const nextSelection = applyTap(selection, tap, layout, viewport.pageSize);
+    const nextSelection = applyTap(selection, tap, layout);
     if (nextSelection && nextSelection !== selection) playPressHaptic();
     setSelection(nextSelection);
   }
