@@ -39,6 +39,7 @@ test.each([
   ['content', 'K AH N|T EH N T', 'kun tent'],
   ['read-out', 'R IY D|AW T', 'reed out'],
   ['a', 'AH', 'uh'],
+  ['shh', 'SH', '[SH]'],
 ])('the word "%s" with the reading %s is voiced as "%s"', async (word, reading, expected) => {
   const syllables = reading.split('|').map((syllable) => syllable.split(' '));
   expect(await describeAudio({ kind: 'word', word, syllables })).toBe(expected);

@@ -34,6 +34,9 @@ async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise
 }
 
 async function planWord(syllables: string[][]): Promise<AudioSegment[]> {
+  // A word such as "shh" must not gain an "uh".
+  if (!syllables.flat().some(isVowelPhoneme)) return planPhonemes(syllables.flat(), true);
+
   const wordText = await findCheckedText(...syllables);
   if (wordText) return [createTextSegment(wordText)];
 
