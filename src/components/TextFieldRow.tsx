@@ -9,23 +9,30 @@ import { AppText } from './AppText';
 interface TextFieldRowProps extends TextInputProps {
   label: string;
   errorMessage?: string;
+  /** Puts the input below the label, for text that is too long to fit beside it. */
+  isStacked?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function TextFieldRow({ label, errorMessage, ...inputProps }: TextFieldRowProps): ReactNode {
+export function TextFieldRow({
+  label,
+  errorMessage,
+  isStacked,
+  ...inputProps
+}: TextFieldRowProps): ReactNode {
   const palette = usePalette();
   // A line height misaligns single-line input text on iOS.
   const textStyle = { ...useTextStyle(), lineHeight: undefined, color: palette.text };
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isStacked && styles.stackedRow]}>
         <AppText color="secondaryText">{label}</AppText>
         <TextInput
           aria-label={label}
           aria-invalid={errorMessage !== undefined}
           maxFontSizeMultiplier={DEFAULT_MAX_TEXT_SCALE}
           placeholderTextColor={palette.secondaryText}
-          style={[styles.input, textStyle]}
+          style={[styles.input, isStacked && styles.stackedInput, textStyle]}
           {...inputProps}
         />
       </View>
@@ -56,5 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadii.key,
     textAlign: 'right',
   },
+  stackedRow: { paddingTop: spacing.sm },
+  stackedInput: { flexBasis: '100%', marginLeft: -spacing.xs, textAlign: 'left' },
   error: { paddingBottom: spacing.sm },
 });

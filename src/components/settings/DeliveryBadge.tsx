@@ -15,7 +15,7 @@ const BADGES = {
 export function DeliveryBadge({ state }: { state: keyof typeof BADGES }): ReactNode {
   const { label, icon, color } = BADGES[state];
   return (
-    <View style={[styles.badge, { backgroundColor: usePalette().surface }]}>
+    <View style={[styles.badge, { backgroundColor: usePalette().background }]}>
       <Icon name={icon} size="sm" color={color} />
       <AppText variant="caption" color={color} isBold>
         {label}

@@ -66,27 +66,32 @@ export function DeliveryRow({
         subtitle={(delivery && formatProblem(delivery, isOffline)) ?? description}
         subtitleColor={state === 'failed' ? 'error' : 'secondaryText'}
       >
-        {state && state !== 'failed' ? (
-          <DeliveryBadge state={state} />
-        ) : (
-          <View style={styles.actions}>
-            {state === 'failed' && (
-              <Touchable label="Retry" onPress={onRetry} style={styles.action}>
-                <AppText variant="button">Retry</AppText>
-              </Touchable>
-            )}
-            <Touchable label="Remove" onPress={() => void confirmRemoval()} style={styles.action}>
-              <Icon name="trash-2" color="secondaryText" />
+        <View style={styles.actions}>
+          {state === 'failed' ? (
+            <Touchable label="Retry" onPress={onRetry} style={styles.action}>
+              <AppText variant="button">Retry</AppText>
             </Touchable>
-          </View>
-        )}
+          ) : (
+            state && <DeliveryBadge state={state} />
+          )}
+          {state !== 'sending' && state !== 'sent' && (
+            <Touchable
+              label="Remove"
+              onPress={() => void confirmRemoval()}
+              style={[styles.action, styles.removal]}
+            >
+              <Icon name="trash-2" size="sm" color="secondaryText" />
+            </Touchable>
+          )}
+        </View>
       </ListRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.xxs, marginRight: -spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  removal: { marginRight: -spacing.sm },
   action: {
     minWidth: controlSizes.minTarget,
     minHeight: controlSizes.minTarget,

@@ -25,8 +25,8 @@ export function useSendReport(): (fields: ReportFields) => Promise<void> {
 
     const jobs = openReportJobStore(database, fields.studentId).getValue();
     const state = jobs.find(({ id }) => id === jobId)?.state;
-    if (state === 'sent') displayToast('The report is on its way');
+    if (state === 'sent') displayToast('Report emailed');
     else if (state === 'failed') displayToast('The report could not be delivered', 'error');
-    else if (state) displayToast('Saved. Wordsill will send it as soon as it can');
+    else if (state) displayToast('Report saved, to send later');
   };
 }

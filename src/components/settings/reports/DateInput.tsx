@@ -34,6 +34,8 @@ function BrowserDateInput({ label, value, onChange }: DateInputProps): ReactNode
   return (
     <input
       type="date"
+      // Without a maximum, the year field takes six digits.
+      max="9999-12-31"
       aria-label={label}
       value={value}
       onChange={({ target }) => onChange(target.value)}

@@ -57,6 +57,6 @@ export function ReaderField({ profiles, value, onChange }: ReaderFieldProps): Re
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   options: { paddingBottom: spacing.xs },
 });
