@@ -44,7 +44,9 @@ function getHeteronymTargets({ word, units, examplePhrase }: StoredEntry): Speec
 
 function isUnambiguousCommonWord({ word }: StoredEntry): boolean {
   const stem = word.replace(/'.*/, '');
-  return isCommonWord(stem) && /[aeiouy]/.test(stem) && !isExcludedText(word);
+  // Engines spell out "eh" and "psst".
+  const isPronounceable = word.length > 2 && /[aeiouy]/.test(word);
+  return isCommonWord(stem) && isPronounceable && !isExcludedText(word);
 }
 
 /** Returns all that the app may voice for `entries` and their possessives, by table key. */

@@ -50,17 +50,19 @@ const PHONEMES_BY_MNEMONIC = new Map(
 );
 
 /** Keeps Flite's argument under the 128 KB that Linux allows. */
-const BATCH_SIZE = 4000;
+const MAX_BATCH_SIZE = 4000;
 
+/** Halves a batch that is too large, or whose output is misaligned by a text read as silence. */
 function transcribeInBatches(texts: readonly string[], transcribeBatch: Transcribe): string[] {
-  const transcriptions: string[] = [];
-  for (let index = 0; index < texts.length; index += BATCH_SIZE) {
-    transcriptions.push(...transcribeBatch(texts.slice(index, index + BATCH_SIZE)));
+  if (texts.length <= MAX_BATCH_SIZE) {
+    const transcriptions = transcribeBatch(texts);
+    if (transcriptions.length === texts.length) return transcriptions;
+    if (texts.length <= 1) return texts.map(() => '');
   }
-  if (transcriptions.length !== texts.length) {
-    throw new Error(`expected ${texts.length} transcriptions, received ${transcriptions.length}`);
-  }
-  return transcriptions;
+  const middleIndex = Math.floor(texts.length / 2);
+  return [texts.slice(0, middleIndex), texts.slice(middleIndex)].flatMap((half) =>
+    transcribeInBatches(half, transcribeBatch),
+  );
 }
 
 function convertEspeakLine(line: string): string {

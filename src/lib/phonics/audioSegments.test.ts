@@ -24,6 +24,7 @@ test.each([
   ['S P L', '[S], [P], [L]', '[S], [P], [L]'],
   ['P L AY D', 'plied', 'plied'],
   ['IH D', '[IH D]', '[IH D]'],
+  ['JH AH NG', '[JH], ung', '[JH], ung'],
   ['UH K', '[UH], [K]', '[UH], [K]'],
 ])('%s is voiced as %s, and with pure sounds as %s', async (phonemes, expected, expectedPure) => {
   const utterance: Utterance = { kind: 'syllable', phonemes: phonemes.split(' ') };

@@ -30,7 +30,17 @@ async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise
   // The text of a consonant cluster ends in "uh".
   const allowsText = !usePureSounds || phonemes.some(isVowelPhoneme);
   const text = allowsText ? await findCheckedText(phonemes) : null;
-  return text ? [createTextSegment(text)] : sounds.map((sound) => createSoundSegment(sound, true));
+  return text ? [createTextSegment(text)] : planPieces(sounds);
+}
+
+/** Plays the clips of the onset and then the rime, which may have a text of its own. */
+async function planPieces(sounds: Sound[]): Promise<AudioSegment[]> {
+  const clips = sounds.map((sound) => createSoundSegment(sound, true));
+  const vowelIndex = sounds.findIndex((sound) => sound.category === 'vowel');
+  if (vowelIndex <= 0) return clips;
+
+  const rime = sounds.slice(vowelIndex).flatMap((sound) => sound.phoneme.split(' '));
+  return [...clips.slice(0, vowelIndex), ...(await planPhonemes(rime, true))];
 }
 
 async function planWord(syllables: string[][]): Promise<AudioSegment[]> {

@@ -51,7 +51,7 @@ export function createSpeechService({
     const { rate } = context;
     const voice = findActiveVoice(await voiceCache.getVoices(), getSettings().voiceId);
     const maxDurationMs =
-      BASE_DURATION_LIMIT_MS + (text.length * CHARACTER_DURATION_LIMIT_MS) / rate;
+      (BASE_DURATION_LIMIT_MS + text.length * CHARACTER_DURATION_LIMIT_MS) / rate;
     const result = voice
       ? await runPlayback((callbacks) => engine.speakText({ text, voice, rate }, callbacks), {
           ...context,

@@ -1,13 +1,21 @@
-import { createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
 import { getClipFileName } from '../phonics/phonemes';
 import type { ClipPlayer } from '../phonics/speechService';
 import { configureAudioSession } from './audioSession';
 
 const CLIP_ASSETS = require.context('../../../assets/sounds', false, /\.wav$/);
-
-/** Releasing a player that is still starting is an unhandled rejection in a browser. */
+const STATUS_INTERVAL_MS = 50;
 const RELEASE_DELAY_MS = 2000;
+
+/** Mutes first: pausing a player that is still starting is an unhandled rejection in a browser. */
+function disposePlayer(player: AudioPlayer): void {
+  player.muted = true;
+  setTimeout(() => {
+    player.remove();
+    player.release();
+  }, RELEASE_DELAY_MS);
+}
 
 export const clipPlayer: ClipPlayer = {
   playClip(phoneme, { onStart, onDone, onError }) {
@@ -16,11 +24,12 @@ export const clipPlayer: ClipPlayer = {
       throw new Error(`clip ${phoneme} cannot play before a user gesture`);
     }
 
+    let isFinished = false;
     const player = createAudioPlayer(CLIP_ASSETS(`./${getClipFileName(phoneme)}`), {
       // Deactivating the iOS session would cut off the speech that follows the clip.
       keepAudioSessionActive: true,
       // iOS reports the start of playback only through this periodic update.
-      updateInterval: 50,
+      updateInterval: STATUS_INTERVAL_MS,
     });
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.playing || status.didJustFinish) onStart();
@@ -29,19 +38,19 @@ export const clipPlayer: ClipPlayer = {
     });
 
     function finishPlayback(onFinish?: () => void): void {
+      if (isFinished) return;
+      isFinished = true;
       subscription.remove();
-      player.muted = true;
-      setTimeout(() => {
-        player.remove();
-        player.release();
-      }, RELEASE_DELAY_MS);
+      disposePlayer(player);
       onFinish?.();
     }
 
     configureAudioSession()
-      .then(() => player.play())
+      .then(() => {
+        if (!isFinished) player.play();
+      })
       // iOS throws when it cannot activate the session, as during a phone call.
       .catch(() => finishPlayback(onError));
-    return { stop: finishPlayback };
+    return { stop: () => finishPlayback() };
   },
 };
