@@ -3,5 +3,5 @@
 /** Speech texts by phonemes; null where no text is read correctly. */
 export const shardLoaders: Record<
   string,
-  () => Promise<{ default: Partial<Record<string, string | null>> }>
+  () => Promise<{ default: { texts: Partial<Record<string, string | null>> } }>
 >;

@@ -11,7 +11,7 @@ export function readTable(): SpeechTextTable {
   const shards = readdirSync(TABLE_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.json'))
     .map((fileName) => JSON.parse(readFileSync(join(TABLE_DIRECTORY, fileName), 'utf8')));
-  return new Map(shards.flatMap((shard) => Object.entries<string | null>(shard)));
+  return new Map(shards.flatMap((shard) => Object.entries<string | null>(shard.texts)));
 }
 
 export function writeTable(table: SpeechTextTable): void {
@@ -21,7 +21,8 @@ export function writeTable(table: SpeechTextTable): void {
   }
   const names = Object.keys(shards).sort();
   for (const name of names) {
-    const json = JSON.stringify(shards[name], null, 1);
+    // Nested, because a bundler that turns each top-level key into an export loads 4 times slower.
+    const json = JSON.stringify({ texts: shards[name] }, null, 1);
     writeFileSync(join(TABLE_DIRECTORY, `${name}.json`), `${json}\n`);
   }
   const indexLines = [

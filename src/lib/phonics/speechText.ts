@@ -9,7 +9,7 @@ import { getShardName, getSpeechTextKey } from './speechTextKey';
 export async function findCheckedText(...syllables: (readonly string[])[]): Promise<string | null> {
   const key = getSpeechTextKey(syllables);
   const shard = await shardLoaders[getShardName(key)]().catch(() => null);
-  return shard?.default[key] ?? null;
+  return shard?.default.texts[key] ?? null;
 }
 
 /**
