@@ -1,6 +1,7 @@
 import { getBottom, getCenter, getCenterX, getOverlapX } from './detection/boxes';
 import { getQuantile } from './detection/statistics';
-import { findGuideLine, getBlockLines, getLineBounds, type LineGuide } from './lineGuide';
+import { findGuideLine, type LineGuide } from './lineGuide';
+import { getBlockLines, getLineBounds } from './textLines';
 import type { PageLayout, TextLine } from './types';
 import { revealBox } from './viewScrolling';
 import {

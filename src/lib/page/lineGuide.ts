@@ -1,22 +1,28 @@
-import { getCenterX, getCenterY, getOverlapArea, getRight, getUnion } from './detection/boxes';
-import { getQuantile } from './detection/statistics';
+import { getCenterX, getCenterY, getOverlapArea, getRight } from './detection/boxes';
 import { addOffset, clamp, getBoxDistance, getDistance } from './geometry';
 import { getEdgeY, type LineEdge } from './overlayGeometry';
+import {
+  getBlockLines,
+  getLineBounds,
+  getLineEdge,
+  getLineOffset,
+  getTypicalLineHeight,
+} from './textLines';
 import type { Box, PageLayout, Point, TextLine } from './types';
 
 // Multiples of a line's text height.
-const EDGE_GAP = 0.08;
 const POINTER_GAP = 0.25;
 const SETTLE_DISTANCE = 1;
-const DEFAULT_LINE_HEIGHT = 1.5;
 
 // Multiples of the typical line height.
 /** A step from between lines stops at a detected line that is at most this far ahead. */
 const STEP_REACH = 1.5;
-const FIRST_LINE_OFFSET = 3;
+const ASSUMED_PAGE_MARGIN = 3;
+/** The height of the middle of a line's letters above its edge. */
+const POINTER_ELEVATION = 0.35;
 
-/** Assumed for a page on which no line was detected. */
-const DEFAULT_LINES_PER_PAGE = 24;
+/** A block that is further to the side, as a share of the page's width, is in another column. */
+const MAX_COLUMN_DISTANCE_SHARE = 0.1;
 
 /** The reading position that the tracker card and the pointer share, in image pixels. */
 export interface LineGuide {
@@ -24,10 +30,6 @@ export interface LineGuide {
   edge: LineEdge;
   /** The tip of the pointer. */
   pointer: Point;
-}
-
-function getLineEdge({ box, bottomY, slope, textHeight }: TextLine): LineEdge {
-  return { x: getCenterX(box), y: bottomY + EDGE_GAP * textHeight, slope };
 }
 
 export function getLineGuide(line: TextLine): LineGuide {
@@ -50,26 +52,6 @@ export function getLineStart(layout: PageLayout, guide: LineGuide): Point {
   return box ? { x: box.x, y: getCenterY(box) } : { x: 0, y: guide.pointer.y };
 }
 
-export function getLineBounds(lines: TextLine[]): Box {
-  return getUnion(lines.map(({ box }) => box));
-}
-
-export function getBlockLines({ lines }: PageLayout, blockIndex: number): TextLine[] {
-  return lines.filter((line) => line.blockIndex === blockIndex);
-}
-
-/** Returns the median distance from one line to the next. */
-export function getTypicalLineHeight({ lines, height }: PageLayout): number {
-  if (lines.length === 0) return height / DEFAULT_LINES_PER_PAGE;
-  const distances = lines.slice(1).flatMap((line, previousIndex) => {
-    const previousLine = lines[previousIndex];
-    const distance = line.bottomY - getEdgeY(getLineEdge(previousLine), getCenterX(line.box));
-    return line.blockIndex === previousLine.blockIndex && distance > 0 ? [distance] : [];
-  });
-  const estimates = lines.map((line) => DEFAULT_LINE_HEIGHT * line.textHeight);
-  return getQuantile(distances.length > 0 ? distances : estimates, 0.5);
-}
-
 /** Returns the guide of the first line in `visibleBox`, or one near the top of that box. */
 export function getInitialGuide(layout: PageLayout, visibleBox: Box): LineGuide {
   const { lines, width, height } = layout;
@@ -78,19 +60,20 @@ export function getInitialGuide(layout: PageLayout, visibleBox: Box): LineGuide 
     lines[0];
   if (line) return getLineGuide(line);
   const lineHeight = getTypicalLineHeight(layout);
-  const y = Math.min(height, Math.max(0, visibleBox.y) + FIRST_LINE_OFFSET * lineHeight);
+  const y = Math.min(height, Math.max(0, visibleBox.y) + ASSUMED_PAGE_MARGIN * lineHeight);
   return {
     edge: { x: width / 2, y, slope: 0 },
     pointer: {
-      x: Math.max(width / 2, width - FIRST_LINE_OFFSET * lineHeight),
-      y: y - lineHeight / 2,
+      x: Math.max(width / 2, width - ASSUMED_PAGE_MARGIN * lineHeight),
+      y: y - POINTER_ELEVATION * lineHeight,
     },
   };
 }
 
-/** Returns how far `line` is below `edge`; negative when it is above. */
-function getLineOffset(line: TextLine, edge: LineEdge): number {
-  return line.bottomY - getEdgeY(edge, getCenterX(line.box));
+/** Returns the horizontal distance from `edge.x` to the text block of `line`. */
+function getColumnDistance(layout: PageLayout, line: TextLine, edge: LineEdge): number {
+  const block = getLineBounds(getBlockLines(layout, line.blockIndex));
+  return getBoxDistance(block, { x: edge.x, y: block.y });
 }
 
 /** Of `candidates`, returns the line nearest to `edge`, favoring the column that holds `edge.x`. */
@@ -100,8 +83,7 @@ function findNearestLine(
   edge: LineEdge,
 ): TextLine | undefined {
   const distances = candidates.map((line) => {
-    const block = getLineBounds(getBlockLines(layout, line.blockIndex));
-    const columnDistance = getBoxDistance(block, { x: edge.x, y: block.y });
+    const columnDistance = getColumnDistance(layout, line, edge);
     // The cap keeps a short heading from losing to the paragraph under it.
     return Math.abs(getLineOffset(line, edge)) + Math.min(columnDistance, line.textHeight);
   });
@@ -121,6 +103,19 @@ function findSettlingLine(
   return findNearestLine(layout, candidates, edge);
 }
 
+/** Returns the nearest line of the same column within `reach` below `edge`; above it if negative. */
+function findLineAhead(layout: PageLayout, edge: LineEdge, reach: number): TextLine | undefined {
+  const maxColumnDistance = MAX_COLUMN_DISTANCE_SHARE * layout.width;
+  const columnLines = layout.lines.filter(
+    (line) => getColumnDistance(layout, line, edge) <= maxColumnDistance,
+  );
+  const candidates = (columnLines.length > 0 ? columnLines : layout.lines).filter((line) => {
+    const reachShare = getLineOffset(line, edge) / reach;
+    return reachShare > 0 && reachShare <= 1;
+  });
+  return findNearestLine(layout, candidates, edge);
+}
+
 function shiftGuide({ edge, pointer }: LineGuide, distance: number): LineGuide {
   const offset = { x: 0, y: distance };
   return { edge: addOffset(edge, offset), pointer: addOffset(pointer, offset) };
@@ -137,13 +132,9 @@ export function stepGuide(
 ): LineGuide | null {
   const lineHeight = getTypicalLineHeight(layout);
   const currentLine = findGuideLine(layout, guide);
-  const linesInReach = layout.lines.filter((line) => {
-    const distance = direction * getLineOffset(line, guide.edge);
-    return distance > 0 && distance <= STEP_REACH * lineHeight;
-  });
   const line = currentLine
     ? layout.lines[layout.lines.indexOf(currentLine) + direction]
-    : findNearestLine(layout, linesInReach, guide.edge);
+    : findLineAhead(layout, guide.edge, direction * STEP_REACH * lineHeight);
   if (line) return getLineGuide(line);
 
   const shiftedGuide = shiftGuide(guide, direction * lineHeight);
@@ -170,8 +161,7 @@ export function dropPointer(
   pointer: Point,
   visibleBox: Box,
 ): LineGuide {
-  const halfTextHeight = getTypicalLineHeight(layout) / DEFAULT_LINE_HEIGHT / 2;
-  const y = clamp(pointer.y + halfTextHeight, 0, layout.height);
+  const y = clamp(pointer.y + POINTER_ELEVATION * getTypicalLineHeight(layout), 0, layout.height);
   const edge = { x: pointer.x, y, slope: guide.edge.slope };
   const line = findSettlingLine(layout, edge, visibleBox);
   return { edge: line ? getLineEdge(line) : edge, pointer };

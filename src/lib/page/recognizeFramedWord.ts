@@ -43,7 +43,7 @@ async function recognizeWholeWord(
   const { layout, dictionary } = context;
   const text = await recognizeRegion(context, frame, signal);
   const continuationFrame = text.endsWith('-') && findContinuationFrame(layout, frame);
-  if (!continuationFrame) return text;
+  if (!continuationFrame) return text.replace(/-$/, '');
 
   const continuation = await recognizeRegion(context, continuationFrame, signal);
   const joinedWord = text.slice(0, -1) + continuation;

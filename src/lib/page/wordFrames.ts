@@ -1,9 +1,11 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { getCenter, getCenterX, getRight } from './detection/boxes';
 import { fitLine } from './detection/statistics';
 import { findNearestWord, type WordMatch } from './findNearestWord';
 import { constrainFrame } from './frameGeometry';
-import { clamp, getDistance, padBox } from './geometry';
-import { getTypicalLineHeight } from './lineGuide';
+import { clamp, padBox } from './geometry';
+import { getTypicalLineHeight } from './textLines';
 import type { Box, PageLayout, Point, Size, TextLine, WordBox } from './types';
 
 // Multiples of a line's text height.
@@ -61,10 +63,11 @@ export function getDefaultFrame(layout: PageLayout, { x, y, scale }: PagePoint):
  */
 export function getLevelRegion(layout: PageLayout, frame: Box): Size & { angle: number } {
   const match = findFramedWord(layout, frame);
-  const line = match && layout.lines[match.lineIndex];
-  const isSnapped = line && getDistance(getWordFrame(layout, line, match.word), frame) === 0;
-  const slope = isSnapped ? getWordSlope(line, match.wordIndex) : 0;
-  if (!line || Math.abs(slope) < MIN_CORRECTED_SLOPE) return { ...frame, angle: 0 };
+  if (!match) return { ...frame, angle: 0 };
+  const line = layout.lines[match.lineIndex];
+  const isSnapped = shallow(getWordFrame(layout, line, match.word), frame);
+  const slope = getWordSlope(line, match.wordIndex);
+  if (!isSnapped || Math.abs(slope) < MIN_CORRECTED_SLOPE) return { ...frame, angle: 0 };
   const height = Math.max(
     frame.height - Math.abs(slope) * frame.width,
     MIN_LEVEL_HEIGHT * line.textHeight,
@@ -84,7 +87,7 @@ export function findWordFrame(layout: PageLayout, point: PagePoint): Box | null 
 
 /**
  * Returns the frame of the word one step from the word in `frame`: in reading order along
- * `direction.x`, or on the adjacent line along `direction.y`. Null if either word does not exist.
+ * `direction.x`, or on the adjacent line along `direction.y`. Null if `frame` holds no word.
  */
 export function findAdjacentFrame(layout: PageLayout, frame: Box, direction: Point): Box | null {
   const match = findFramedWord(layout, frame);
@@ -94,7 +97,7 @@ export function findAdjacentFrame(layout: PageLayout, frame: Box, direction: Poi
   if (neighbor) return getWordFrame(layout, line, neighbor);
 
   const adjacentLine = layout.lines[match.lineIndex + direction.x + direction.y];
-  if (!adjacentLine) return null;
+  if (!adjacentLine) return getWordFrame(layout, line, match.word);
   const wrappedX = direction.x > 0 ? 0 : layout.width;
   const targetX = direction.x === 0 ? getCenterX(frame) : wrappedX;
   const distances = adjacentLine.words.map(({ box }) => Math.abs(getCenterX(box) - targetX));

@@ -2,12 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getLayoutFileName } from '../../../src/lib/images/pageFileNames';
 import { getCenter } from '../../../src/lib/page/detection/boxes';
 import type { Box, Size } from '../../../src/lib/page/types';
 import { toImagePoint, toScreenBox } from '../../../src/lib/page/viewTransform';
 import type { ProfileFields } from '../../../src/lib/store/profiles';
 import { getSamplePagePath, importSamplePage, type SamplePageName } from './importPage';
 import { startWithReader } from './navigation';
+import { listPageFiles } from './pageFiles';
 import { getElementBox, tapPoint } from './touch';
 
 /** Longer than the double-tap interval, for which the page defers its scrolling. */
@@ -28,20 +30,9 @@ export function getWordBox(labels: PageLabels, text: string) {
 
 /** Waits until the layout of an open page has been detected and cached. */
 export async function waitForLayout(page: Page) {
-  const countLayouts = () =>
-    page.evaluate(
-      () =>
-        new Promise<number>((resolve) => {
-          const connection = indexedDB.open('wordsill');
-          connection.addEventListener('success', () => {
-            const keys = connection.result.transaction('pages').objectStore('pages').getAllKeys();
-            keys.addEventListener('success', () =>
-              resolve(keys.result.filter((key) => String(key).endsWith('.layout.json')).length),
-            );
-          });
-        }),
-    );
-  await expect.poll(countLayouts, { timeout: 60_000, intervals: [100] }).toBeGreaterThan(0);
+  await expect
+    .poll(() => listPageFiles(page), { timeout: 60_000, intervals: [100] })
+    .toContainEqual(expect.stringContaining(getLayoutFileName('')));
 }
 
 /** Adds a reader, imports a sample page and waits until its words and lines are known. */
@@ -102,4 +93,24 @@ export async function getOverlayBox(page: Page, pageSize: Size, testId: string):
 
 export async function tapWord(page: Page, labels: PageLabels, text: string, tapCount = 1) {
   await tapPoint(page, await getScreenCenter(page, labels, getWordBox(labels, text)), tapCount);
+}
+
+/** Opens a sample page whose layout stays pending, by holding back the read of its cache. */
+export async function openPageBeforeDetection(page: Page, name: SamplePageName) {
+  await startWithReader(page);
+  const cacheRequest = await page.evaluateHandle((layoutSuffix) => {
+    const request = {};
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return String(key).endsWith(layoutSuffix) ? request : get.call(this, key);
+    };
+    return request;
+  }, getLayoutFileName(''));
+  await importSamplePage(page, name);
+  await page.waitForFunction((request) => 'onsuccess' in request, cacheRequest);
+  await waitUntilStill(page);
+  return {
+    labels: readSampleLabels(name),
+    finishDetection: () => cacheRequest.evaluate((request) => request.onsuccess()),
+  };
 }
