@@ -51,9 +51,8 @@ function defineContinuant(source: CarrierLayer, gain: number): ClipDefinition {
   return { layers: [{ source, gain }], fadeIn: 0.06, fadeOut: 0.1 };
 }
 
-function defineNasal(phones: string): ClipDefinition {
-  const range: TimeRange = [0.02, 0.34];
-  return defineContinuant({ kind: 'carrier', voice: 'kal16', phones, stretch: 12, range }, 0);
+function defineNasal(phones: string, stretch: number, range: TimeRange): ClipDefinition {
+  return defineContinuant({ kind: 'carrier', voice: 'kal16', phones, stretch, range }, 0);
 }
 
 /** `offset` is the time from the end of the steady noise to the vowel. */
@@ -75,7 +74,7 @@ function defineVoicedFricative(noise: CarrierLayer, gain: number, f2: number): C
   const source: FormantLayer = {
     kind: 'formants',
     duration: CONTINUANT_DURATION,
-    points: [[0, 260, f2, 2500]],
+    points: [[0, 210, f2, 2500]],
     spectralTilt: 20,
   };
   return { ...clip, layers: [...clip.layers, { source, gain: VOICED_CONSONANT_GAIN }] };
@@ -91,10 +90,12 @@ function defineStop(phones: string, range: TimeRange): ClipDefinition {
   return { layers: [layer], fadeIn: 0.005, fadeOut: 0.04 };
 }
 
-/** Cuts `duration` seconds from the start of the second of `phones`. */
-function defineBlend(phones: string, duration: number, gain = 0): ClipDefinition {
-  const range: TimeRange = [0, duration];
-  const source: CarrierLayer = { kind: 'carrier', voice: 'rms', phones, stretch: 1.3, range };
+function defineSyllable(
+  phones: string,
+  range: TimeRange,
+  { gain = 0, stretch = 1.3 } = {},
+): ClipDefinition {
+  const source: CarrierLayer = { kind: 'carrier', voice: 'rms', phones, stretch, range };
   return { layers: [{ source, gain }], fadeIn: 0.02, fadeOut: 0.05 };
 }
 
@@ -105,7 +106,7 @@ const S_NOISE = { ...cutNoise('s', 1), lowCutoff: 4000 };
 const SH_NOISE = cutNoise('sh', 1);
 
 /**
- * Keyed by phonemes. Vowels are synthesized because Flite's short a, e and i nearly
+ * Keyed by phonemes. Most vowels are synthesized because Flite's short a, e and i nearly
  * coincide; their midpoints follow Peterson and Barney's (1952) means for men.
  */
 export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
@@ -114,7 +115,7 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
   IH: defineSonorant(0.19, [0, 350, 2010, 2520], [0.45, 400, 1930, 2480], [1, 400, 1680, 2450]),
   AA: defineSonorant(0.32, [0.1, 725, 1110, 2460], [0.9, 715, 1150, 2460]),
   AH: defineSonorant(0.19, [0, 590, 1230, 2500], [0.5, 615, 1265, 2500], [1, 560, 1350, 2500]),
-  UH: defineSonorant(0.19, [0.1, 435, 1020, 2370], [0.9, 470, 1190, 2390]),
+  UH: defineSyllable('hh uh1 d', [0.03, 0.22], { stretch: 2.8 }),
   IY: defineSonorant(0.36, [0.1, 265, 2260, 2900], [0.9, 255, 2300, 2950]),
   UW: defineSonorant(0.38, [0.1, 320, 1080, 2250], [0.9, 290, 900, 2250]),
   AO: defineSonorant(0.38, [0.1, 590, 870, 2480], [0.9, 615, 930, 2480]),
@@ -136,9 +137,9 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
   R: defineSonorant(CONTINUANT_DURATION, [0, 320, 1000, 1380]),
   L: defineSonorant(CONTINUANT_DURATION, [0, 330, 1080, 2880]),
 
-  M: defineNasal('ih1 m ih1'),
-  N: defineNasal('ih1 n ih1'),
-  NG: defineNasal('ah1 ng ah1'),
+  M: defineNasal('ih1 m ih1', 12, [0.02, 0.34]),
+  N: defineNasal('ih1 n ih1', 12, [0.02, 0.34]),
+  NG: defineNasal('eh1 ng', 7, [0, 0.3]),
 
   F: defineContinuant(F_NOISE, WEAK_NOISE_GAIN),
   TH: defineContinuant(TH_NOISE, WEAK_NOISE_GAIN),
@@ -152,7 +153,7 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
   V: defineVoicedFricative(F_NOISE, -14, 1100),
   DH: defineVoicedFricative(TH_NOISE, -17, 1450),
   Z: defineVoicedFricative(S_NOISE, -8, 1500),
-  ZH: defineVoicedFricative(SH_NOISE, -7, 1850),
+  ZH: defineVoicedFricative(SH_NOISE, NOISE_GAIN, 1850),
 
   P: defineStop('p ah1 d', [-0.05, 0]),
   T: defineStop('t ah1 d', [-0.075, 0]),
@@ -163,11 +164,11 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
   G: defineStop('g uh1 d', [-0.07, 0.05]),
   JH: defineStop('jh ah1 d', [-0.2, 0.04]),
 
-  'IH D': defineBlend('hh ih1 d', 0.3, -2),
-  'IH JH': defineBlend('hh ih1 jh', 0.36, -2),
-  'ZH AH N': defineBlend('ih1 zh ax n', 0.42),
-  'ZH ER': defineBlend('eh1 zh er1', 0.5),
-  'DH ER': defineBlend('ah1 dh er1', 0.45),
-  'B Y UW': defineBlend('pau b y uw1', 0.42),
-  'K S': defineBlend('ah1 k s', 0.3, WEAK_NOISE_GAIN),
+  'IH D': defineSyllable('hh ih1 d', [0, 0.3], { gain: -2 }),
+  'IH JH': defineSyllable('hh ih1 jh', [0, 0.36], { gain: -2 }),
+  'ZH AH N': defineSyllable('ih1 zh ax n', [0, 0.42]),
+  'ZH ER': defineSyllable('eh1 zh er1', [0, 0.5]),
+  'DH ER': defineSyllable('ah1 dh er1', [0, 0.45]),
+  'B Y UW': defineSyllable('pau b y uw1', [0, 0.42]),
+  'K S': defineSyllable('ah1 k s', [0, 0.3], { gain: WEAK_NOISE_GAIN }),
 };
