@@ -4,7 +4,7 @@ import { loadFont } from './page-renderer/loadFont';
 
 const OUTPUT_PATH = 'src/lib/word-layout/advanceWidths.generated.json';
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-const CHARACTERS = `${LETTERS}${LETTERS.toUpperCase()}'-`;
+const CHARACTERS = `${LETTERS}${LETTERS.toUpperCase()}'- ,.`;
 
 const font = loadFont('@expo-google-fonts/andika/Andika_400Regular.ttf');
 const advanceWidths = [...CHARACTERS].map((character) => [

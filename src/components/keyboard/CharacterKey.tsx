@@ -1,8 +1,9 @@
 import { memo, type MouseEvent, type ReactNode, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { borderWidths, cornerRadii } from '../../design/dimensions';
+import { useKeyRepeat } from '../../hooks/keyboard/useKeyRepeat';
 import { usePalette } from '../../hooks/usePalette';
 import { useStudent } from '../../hooks/useStudent';
 import { playPressHaptic } from '../../lib/platform/haptics';
@@ -12,6 +13,7 @@ import { Icon } from '../Icon';
 
 const LABEL_SIZE = 26;
 const MAX_LABEL_SCALE = 1.15;
+const MAX_PRESS_DURATION_MS = 60_000;
 
 /** The gap between keys is inside each key's touch target, so no touch falls between two. */
 export const keyGapStyle = { marginHorizontal: 2.5, marginVertical: 3.5 };
@@ -37,7 +39,9 @@ export const CharacterKey = memo(function CharacterKey({
     () =>
       Gesture.Tap()
         .runOnJS(true)
-        .onBegin(() => {
+        .maxDuration(MAX_PRESS_DURATION_MS)
+        .onBegin(({ pointerType }) => {
+          if (pointerType === PointerType.KEY) return;
           setIsPressed(true);
           playPressHaptic();
           onPress(value);
@@ -45,6 +49,8 @@ export const CharacterKey = memo(function CharacterKey({
         .onFinalize(() => setIsPressed(false)),
     [value, onPress],
   );
+
+  useKeyRepeat(isPressed && value === BACKSPACE_KEY, () => onPress(value));
 
   // A keyboard or a screen reader activates the key without a touch; its click has `detail` 0.
   const activationProps =
@@ -69,7 +75,7 @@ export const CharacterKey = memo(function CharacterKey({
             <Icon name="delete" color={labelColor} />
           ) : (
             <AppText size={LABEL_SIZE} maxScale={MAX_LABEL_SCALE} color={labelColor}>
-              {value}
+              {value === "'" ? '’' : value}
             </AppText>
           )}
         </View>

@@ -5,27 +5,23 @@ import { borderWidths } from '../../design/dimensions';
 import { openSoundOut } from '../../hooks/sound-out/openSoundOut';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { usePalette } from '../../hooks/usePalette';
-import { useServices } from '../../hooks/useServices';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { TypedWord } from './TypedWord';
 import { WordKeyboard } from './WordKeyboard';
 
-const MIN_WORD_SIZE = 64;
+const MIN_WORD_SIZE = 58;
 const WORD_SIZE_PER_WINDOW_POINT = 0.125;
 
 export function TypeWordScreen(): ReactNode {
-  const { dictionary } = useServices();
   const { width, height } = useWindowLayout();
   const [word, setWord] = useState('');
   const wordSize = Math.max(MIN_WORD_SIZE, Math.min(width, height) * WORD_SIZE_PER_WINDOW_POINT);
 
-  async function submitWord(submittedWord: string): Promise<void> {
+  function submitWord(submittedWord: string): void {
     openSoundOut({ word: submittedWord });
-    // A word that was not found stays, so that the child can come back and correct it.
-    const entries = await dictionary.findEntries(submittedWord).catch(() => []);
-    if (entries.length > 0) setWord('');
+    setWord('');
   }
 
   return (

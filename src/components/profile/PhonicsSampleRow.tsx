@@ -17,7 +17,7 @@ import { WordFigure } from '../sound-out/WordFigure';
 import { Touchable } from '../Touchable';
 
 const SAMPLE_WORD = 'rabbit';
-const WORD_AREA = { width: 180, height: 42 };
+const LAYOUT_OPTIONS = { area: { width: 180, height: 40 }, dividerGap: 0.4 };
 
 /** Sounds out a sample word with the unsaved `fields`. */
 export function PhonicsSampleRow({ fields }: { fields: ProfileFields }): ReactNode {
@@ -27,7 +27,7 @@ export function PhonicsSampleRow({ fields }: { fields: ProfileFields }): ReactNo
   const lookup = useWordLookup(SAMPLE_WORD);
   const entry = lookup.status === 'loaded' ? lookup.entries[0] : undefined;
   const layout =
-    entry && layOutEntry(entry, { area: WORD_AREA, hasDividers: hasChunks(phonicsModel) });
+    entry && layOutEntry(entry, { ...LAYOUT_OPTIONS, hasDividers: hasChunks(phonicsModel) });
 
   // A sample that is playing no longer matches the form once one of these changes.
   useEffect(() => player.stopCues, [player, phonicsModel, phonogramsAsUnit, speechRate]);
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   labels: { flex: 1, paddingBottom: spacing.xxs },
   // The margin aligns the first letter, rather than its highlight, with the description.
-  word: { height: WORD_AREA.height, marginLeft: -6, alignItems: 'flex-start' },
+  word: { height: LAYOUT_OPTIONS.area.height, marginLeft: -6, alignItems: 'flex-start' },
   button: {
     width: controlSizes.minTarget,
     height: controlSizes.minTarget,

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { controlSizes, cornerRadii, spacing } from '../../design/dimensions';
 import type { SoundOut } from '../../hooks/sound-out/useSoundOut';
 import { usePalette } from '../../hooks/usePalette';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StepName } from '../../lib/phonics/cues/types';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 const BAR_HEIGHT = 6;
-const MAX_LABEL_SCALE = 1.1;
+const MAX_LABEL_SCALE = 1.25;
 
 const STEP_LABELS: Record<StepName, string> = {
   chunks: 'Chunks',
@@ -20,6 +21,7 @@ const STEP_LABELS: Record<StepName, string> = {
 
 export function StepTabs({ soundOut }: { soundOut: SoundOut }): ReactNode {
   const palette = usePalette();
+  const { isNarrow } = useWindowLayout();
   const { steps, stepIndex, selectStep } = soundOut;
   return (
     <View role="group" aria-label="Steps" style={styles.row}>
@@ -41,7 +43,7 @@ export function StepTabs({ soundOut }: { soundOut: SoundOut }): ReactNode {
             variant="caption"
             color={index === stepIndex ? 'text' : 'secondaryText'}
             isBold={index === stepIndex}
-            maxScale={MAX_LABEL_SCALE}
+            maxScale={isNarrow ? 1 : MAX_LABEL_SCALE}
             isCentered
           >
             {STEP_LABELS[name]}

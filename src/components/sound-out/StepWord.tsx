@@ -29,7 +29,7 @@ export function StepWord({ entry, soundOut, area }: StepWordProps): ReactNode {
       layOutEntry(entry, {
         area: { ...area, height: area.height - BLEND_ARROW_HEIGHT },
         hasDividers: hasChunks(phonicsModel),
-        hasMarks: true,
+        hasMarkRow: true,
       }),
     [entry, area, phonicsModel],
   );
@@ -45,6 +45,7 @@ export function StepWord({ entry, soundOut, area }: StepWordProps): ReactNode {
       >
         <WordMarks
           layout={layout}
+          player={player}
           parts={parts}
           irregularSpellings={hasHearts ? findIrregularSpellings(entry) : []}
         />

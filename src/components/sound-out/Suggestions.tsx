@@ -7,13 +7,13 @@ import { useStudent } from '../../hooks/useStudent';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-const MAX_WORD_SCALE = 1.25;
+const MAX_TEXT_SCALE = 1.25;
 
 export function Suggestions({ words }: { words: string[] }): ReactNode {
   const { cardColor } = useStudent();
   return (
     <View style={styles.section}>
-      <AppText color="secondaryText" isCentered>
+      <AppText color="secondaryText" maxScale={MAX_TEXT_SCALE} isCentered>
         Is it one of these?
       </AppText>
       <View style={styles.row}>
@@ -24,7 +24,7 @@ export function Suggestions({ words }: { words: string[] }): ReactNode {
             onPress={() => router.setParams({ word })}
             style={[styles.suggestion, { backgroundColor: cardColor }]}
           >
-            <AppText variant="heading" color="cardText" maxScale={MAX_WORD_SCALE}>
+            <AppText variant="heading" color="cardText" maxScale={MAX_TEXT_SCALE}>
               {word}
             </AppText>
           </Touchable>

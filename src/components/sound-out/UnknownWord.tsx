@@ -20,7 +20,7 @@ import { WordScreen } from './WordScreen';
 
 const MESSAGE = "I don't know this word yet";
 const MESSAGE_SIZE = 22;
-const MAX_MESSAGE_SCALE = 1.5;
+const MAX_MESSAGE_SCALE = 1.25;
 const WORD_HEIGHT_SHARES = { withSuggestions: 0.3, alone: 0.65 };
 
 interface UnknownWordProps {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
 
 import { usePalette } from '../../hooks/usePalette';
 import { useStudent } from '../../hooks/useStudent';
+import type { CuePlayer } from '../../lib/phonics/cues/cuePlayer';
 import type { WordPart } from '../../lib/phonics/cues/types';
 import type { WordLayout } from '../../lib/word-layout/layOutWord';
 import { getLetterBoxes } from '../../lib/word-layout/letterBoxes';
@@ -14,24 +16,32 @@ const HEART_STROKE_WIDTH = 3;
 
 interface WordMarksProps {
   layout: WordLayout;
+  player: CuePlayer;
   parts: WordPart[];
   /** The letter indexes of each spelling that has a heart. */
   irregularSpellings: number[][];
 }
 
-export function WordMarks({ layout, parts, irregularSpellings }: WordMarksProps): ReactNode {
+export function WordMarks({
+  layout,
+  player,
+  parts,
+  irregularSpellings,
+}: WordMarksProps): ReactNode {
   const palette = usePalette();
   const { cardColor } = useStudent();
+  const focusIndexes = useStore(player.store, (state) => state.focusIndexes);
   const { fontSize } = layout;
 
   function renderMark({ mark, letterIndexes }: WordPart): ReactNode {
     if (!mark) return null;
+    const isDimmed = focusIndexes?.includes(letterIndexes[0]) === false;
     return traceMark(mark, getLetterBoxes(layout, letterIndexes), fontSize).map((path) => (
       <Path
         key={path.d}
         testID={`mark-${mark}`}
         fill="none"
-        stroke={palette.text}
+        stroke={isDimmed ? palette.dimmedText : palette.text}
         strokeLinecap="round"
         {...path}
       />

@@ -5,7 +5,7 @@ import { spacing } from '../../design/dimensions';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Screen } from '../Screen';
 
-const SIDE_PANEL_WIDTH = 296;
+const SIDE_PANEL_WIDTH = 304;
 
 interface WordScreenProps {
   header: ReactNode;
@@ -16,26 +16,29 @@ interface WordScreenProps {
 /** A screen for one large word. Its controls are below it, or beside it on a phone in landscape. */
 export function WordScreen({ header, controls, children }: WordScreenProps): ReactNode {
   const { isShort, isLandscape } = useWindowLayout();
-  const hasSidePanel = isShort && isLandscape;
+  if (!isShort || !isLandscape) {
+    return (
+      <Screen layout="fill" header={header} footer={controls}>
+        {children}
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      layout="fill"
-      header={header}
-      footer={!hasSidePanel && controls}
-      contentStyle={styles.row}
-    >
-      <View style={styles.main}>{children}</View>
-      {hasSidePanel && (
+    <Screen layout="fill">
+      <View style={styles.wideHeader}>{header}</View>
+      <View style={styles.row}>
+        <View style={styles.main}>{children}</View>
         <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
           {controls}
         </ScrollView>
-      )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  wideHeader: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },
+  row: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
   sidePanelContent: {
@@ -43,6 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingRight: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../design/dimensions';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { Size } from '../../lib/word-layout/fitLines';
-import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 
-/** Fixed at two lines of the largest text, so that a new caption never moves the word. */
-const CAPTION_HEIGHT = 60;
+/** Fixed, so that a new caption never moves the word. */
+const CAPTION_HEIGHT = 40;
 const CAPTION_SIZE = 20;
-const MAX_CAPTION_SCALE = 1.1;
+const MAX_CAPTION_SCALE = 1.4;
 
 interface WordStageProps {
   caption: string;
@@ -24,9 +24,16 @@ export function WordStage({ caption, renderWord }: WordStageProps): ReactNode {
     <View style={styles.stage} {...measuredProps}>
       {area && renderWord(area)}
       <View style={styles.caption}>
-        <AppText size={CAPTION_SIZE} color="secondaryText" maxScale={MAX_CAPTION_SCALE} isCentered>
-          {caption}
-        </AppText>
+        {area && (
+          <FittedText
+            size={CAPTION_SIZE}
+            maxWidth={area.width - spacing.md}
+            maxScale={MAX_CAPTION_SCALE}
+            color="secondaryText"
+          >
+            {caption}
+          </FittedText>
+        )}
       </View>
     </View>
   );
@@ -34,5 +41,5 @@ export function WordStage({ caption, renderWord }: WordStageProps): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: spacing.sm },
-  caption: { height: CAPTION_HEIGHT, alignSelf: 'stretch', justifyContent: 'center' },
+  caption: { height: CAPTION_HEIGHT, justifyContent: 'center' },
 });

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../design/dimensions';
 import { useCardWords } from '../../hooks/word-card/useCardWords';
 import { type CardWord, setWordStatus } from '../../lib/store/cardWords';
 import { removeRecord } from '../../lib/store/recordList';
@@ -38,8 +40,25 @@ export function CardWordActions({ cardWord }: { cardWord: CardWord }): ReactNode
 
   return (
     <ButtonRow>
-      <Button label={label} icon={icon} variant="secondary" onPress={changeStatus} />
-      <Button label="Remove" icon="trash-2" variant="secondary" onPress={removeWord} />
+      <Button
+        label={label}
+        icon={icon}
+        variant="secondary"
+        style={styles.button}
+        onPress={changeStatus}
+      />
+      <Button
+        label="Remove"
+        icon="trash-2"
+        variant="secondary"
+        style={styles.button}
+        onPress={removeWord}
+      />
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets both buttons share a row on a phone.
+  button: { paddingHorizontal: spacing.xxs },
+});

@@ -13,12 +13,11 @@ import type { IconName } from '../../design/icons';
 import { fontStyles } from '../../design/typography';
 import { useWordLookup } from '../../hooks/sound-out/useWordLookup';
 import { useStudent } from '../../hooks/useStudent';
-import { DEFAULT_MAX_TEXT_SCALE } from '../../hooks/useTextStyle';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { findClosestEntry } from '../../lib/phonics/pronunciation';
 import type { CardWord } from '../../lib/store/cardWords';
-import { fitFontSize } from '../../lib/word-layout/measureText';
 import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -35,20 +34,6 @@ interface CardWordRowProps {
   /** Another word on the card has the same spelling. */
   isAmbiguous: boolean;
   onPress: (cardWord: CardWord) => void;
-}
-
-/** Shrinks a long word to one line, since a break at any letter would suggest a false chunk. */
-function FittedWord({ word }: { word: string }): ReactNode {
-  const { width, screenMargin } = useWindowLayout();
-  const textWidth =
-    Math.min(width, layoutSizes.maxContentWidth) - 2 * screenMargin - RESERVED_WIDTH;
-  const maxSize = fitFontSize(word, textWidth, WORD_SIZE * DEFAULT_MAX_TEXT_SCALE);
-  const size = Math.min(WORD_SIZE, maxSize);
-  return (
-    <AppText size={size} maxScale={maxSize / size} color="cardText">
-      {word}
-    </AppText>
-  );
 }
 
 function ExamplePhrase({ cardWord }: { cardWord: CardWord }): ReactNode {
@@ -70,6 +55,8 @@ export const CardWordRow = memo(function CardWordRow({
   isAmbiguous,
   onPress,
 }: CardWordRowProps): ReactNode {
+  const { width, screenMargin } = useWindowLayout();
+  const cardWidth = Math.min(width, layoutSizes.maxContentWidth) - 2 * screenMargin;
   const cardStyle = { backgroundColor: useStudent().cardColor };
   return (
     <View style={[styles.slice, cardStyle, isFirst && styles.first, isLast && styles.last]}>
@@ -80,7 +67,9 @@ export const CardWordRow = memo(function CardWordRow({
         style={[styles.row, !isFirst && styles.separator]}
       >
         <View style={styles.labels}>
-          <FittedWord word={cardWord.displayWord} />
+          <FittedText size={WORD_SIZE} maxWidth={cardWidth - RESERVED_WIDTH} color="cardText">
+            {cardWord.displayWord}
+          </FittedText>
           {isAmbiguous && <ExamplePhrase cardWord={cardWord} />}
         </View>
         <Icon name={icon} color="cardText" />

@@ -2,43 +2,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Practice } from '../../hooks/word-card/usePractice';
-import { SILENT_PART_INDEX, splitIntoTiles, type Tile } from '../../lib/phonics/cues/planPractice';
-import { fitLines, type LineMetrics, type Size } from '../../lib/word-layout/fitLines';
-import { measureText } from '../../lib/word-layout/measureText';
+import type { DictionaryEntry } from '../../lib/dictionary/types';
+import { splitIntoTiles } from '../../lib/phonics/cues/planPractice';
+import type { Size } from '../../lib/word-layout/fitLines';
+import { layOutChunkTiles, layOutSoundTiles } from '../../lib/word-layout/layOutTiles';
 import { PracticeTile } from './PracticeTile';
 
-// Lengths in ems. The space below a line's tiles holds the pointer.
-const LINE_METRICS: LineMetrics = { gap: 0.12, padding: 0.14, lineHeight: 2.1 };
-const TILE_HEIGHT = 1.55;
-const TILE_PADDING = 0.2;
-const SILENT_TILE_PADDING = 0.04;
-
 interface PracticeTilesProps {
-  word: string;
+  entry: DictionaryEntry;
   practice: Practice;
   area: Size;
 }
 
-function measureTile({ text, partIndex }: Tile): number {
-  const padding = partIndex === SILENT_PART_INDEX ? SILENT_TILE_PADDING : TILE_PADDING;
-  return measureText(text) + 2 * padding;
-}
-
-export function PracticeTiles({ word, practice, area }: PracticeTilesProps): ReactNode {
-  const tiles = splitIntoTiles(word, practice.parts);
-  const widths = tiles.map(measureTile);
-  const { fontSize, lines } = fitLines(widths, LINE_METRICS, area);
-  const lineStyle = {
-    height: LINE_METRICS.lineHeight * fontSize,
-    gap: LINE_METRICS.gap * fontSize,
-  };
+export function PracticeTiles({ entry, practice, area }: PracticeTilesProps): ReactNode {
+  const tiles = splitIntoTiles(entry.word, practice.parts);
+  const texts = tiles.map((tile) => tile.text);
+  const layOutTiles = entry.syllables.length > 1 ? layOutChunkTiles : layOutSoundTiles;
+  const { fontSize, lines, lineHeight, gap, tileSizes } = layOutTiles(texts, area);
   return lines.map((tileIndexes, lineIndex) => (
-    <View key={lineIndex} style={[styles.line, lineStyle]}>
+    <View key={lineIndex} style={[styles.line, { height: lineHeight, gap }]}>
       {tileIndexes.map((index) => (
         <PracticeTile
           key={index}
           tile={tiles[index]}
-          size={{ width: widths[index] * fontSize, height: TILE_HEIGHT * fontSize }}
+          size={tileSizes[index]}
           fontSize={fontSize}
           practice={practice}
         />

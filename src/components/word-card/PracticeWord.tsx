@@ -34,8 +34,8 @@ export function PracticeWord({ cardWord, entry, nextButton }: PracticeWordProps)
   const hasUntappedParts = practice.nextPartIndex < practice.parts.length;
 
   function renderWord(area: Size): ReactNode {
-    if (!isRevealed) return <PracticeTiles word={entry.word} practice={practice} area={area} />;
-    const layout = layOutEntry(entry, { area });
+    if (!isRevealed) return <PracticeTiles entry={entry} practice={practice} area={area} />;
+    const layout = layOutEntry(entry, { area, hasMarkRow: true });
     return (
       <Touchable label={entry.word} onPress={revealWord}>
         <WordFigure layout={layout} player={player} highlightColor={cardColor} />

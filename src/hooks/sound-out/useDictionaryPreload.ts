@@ -2,13 +2,19 @@ import { useEffect } from 'react';
 
 import { useServices } from '../useServices';
 
-/** Loads the dictionary shard of `word` in advance, so that Sound-out opens without a wait. */
+/** Keeps the lookup out of the frame that shows the new letter. */
+const PRELOAD_DELAY_MS = 30;
+
+/** Loads the dictionary assets of `word` in advance, so that Sound-out opens without a wait. */
 export function useDictionaryPreload(word: string): void {
   const { dictionary } = useServices();
-  const initialLetter = /[a-z]/i.exec(word)?.[0];
 
   useEffect(() => {
     // Sound-out repeats a failed load and reports it.
-    if (initialLetter) dictionary.findEntries(initialLetter).catch(() => undefined);
-  }, [dictionary, initialLetter]);
+    const timeoutId = setTimeout(
+      () => dictionary.findEntries(word).catch(() => []),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [dictionary, word]);
 }

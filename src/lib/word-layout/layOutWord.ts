@@ -7,13 +7,13 @@ export const CELL_HEIGHT = 1.32;
 export const BASELINE_OFFSET = 0.95;
 const MARK_ROW_HEIGHT = 0.52;
 const LINE_SPACING = 0.08;
-const GRAPHEME_PADDING = 0.02;
+const GRAPHEME_PADDING = 0.025;
 /** Keeps the highlight and the touch target of an i or an l from being a sliver. */
-const MIN_GRAPHEME_WIDTH = 0.38;
-const SYLLABLE_PADDING = 0.035;
-const DIVIDER_GAP = 0.1;
+const MIN_GRAPHEME_WIDTH = 0.34;
+/** Narrow enough that the word still reads as one when its dividers are hidden. */
+const DIVIDER_GAP = 0.08;
 /** Room at each end of a line for the highlight of the whole line. */
-export const LINE_PADDING = 0.12;
+export const LINE_PADDING = 0.15;
 
 /** In points, from the top left corner of the word. */
 export interface LetterCell {
@@ -39,7 +39,9 @@ export interface WordLayout extends Size {
 interface LayoutOptions {
   area: Size;
   hasDividers?: boolean;
-  hasMarks?: boolean;
+  /** In ems. */
+  dividerGap?: number;
+  hasMarkRow?: boolean;
 }
 
 /** In ems. */
@@ -49,16 +51,12 @@ interface MeasuredLetter {
   width: number;
 }
 
-function measureSyllable(graphemes: string[], syllablePadding: number): MeasuredLetter[] {
-  return graphemes.flatMap((grapheme, graphemeIndex) => {
-    const padding = Math.max(GRAPHEME_PADDING, (MIN_GRAPHEME_WIDTH - measureText(grapheme)) / 2);
-    const startPadding = padding + (graphemeIndex === 0 ? syllablePadding : 0);
-    const endPadding = padding + (graphemeIndex === graphemes.length - 1 ? syllablePadding : 0);
-    return [...grapheme].map((letter, index) => {
-      const paddingLeft = index === 0 ? startPadding : 0;
-      const paddingRight = index === grapheme.length - 1 ? endPadding : 0;
-      return { letter, paddingLeft, width: paddingLeft + measureText(letter) + paddingRight };
-    });
+function measureGrapheme(grapheme: string): MeasuredLetter[] {
+  const padding = Math.max(GRAPHEME_PADDING, (MIN_GRAPHEME_WIDTH - measureText(grapheme)) / 2);
+  return [...grapheme].map((letter, index) => {
+    const paddingLeft = index === 0 ? padding : 0;
+    const paddingRight = index === grapheme.length - 1 ? padding : 0;
+    return { letter, paddingLeft, width: paddingLeft + measureText(letter) + paddingRight };
   });
 }
 
@@ -67,13 +65,11 @@ function measureSyllable(graphemes: string[], syllablePadding: number): Measured
  * same on every platform. `syllables` holds the graphemes of each; lines break only between them.
  */
 export function layOutWord(syllables: string[][], options: LayoutOptions): WordLayout {
-  const { area, hasDividers = false, hasMarks = false } = options;
-  const letters = syllables.map((graphemes) =>
-    measureSyllable(graphemes, hasDividers ? SYLLABLE_PADDING : 0),
-  );
+  const { area, hasDividers = false, dividerGap = DIVIDER_GAP, hasMarkRow = false } = options;
+  const letters = syllables.map((graphemes) => graphemes.flatMap(measureGrapheme));
   const widths = letters.map((syllable) => syllable.reduce((sum, { width }) => sum + width, 0));
-  const gap = hasDividers ? DIVIDER_GAP : 0;
-  const lineHeight = CELL_HEIGHT + (hasMarks ? MARK_ROW_HEIGHT : LINE_SPACING);
+  const gap = hasDividers ? dividerGap : 0;
+  const lineHeight = CELL_HEIGHT + (hasMarkRow ? MARK_ROW_HEIGHT : LINE_SPACING);
   const { fontSize, lines } = fitLines(widths, { gap, padding: LINE_PADDING, lineHeight }, area);
   const lineWidths = lines.map(
     (line) => fontSize * line.reduce((sum, index) => sum + gap + widths[index], -gap),
@@ -104,8 +100,7 @@ function appendLine(
 ): void {
   const { fontSize, cells, dividers } = layout;
   let left = (layout.width - layout.lineWidths[lineIndex]) / 2;
-  syllables.forEach((letters, syllableIndex) => {
-    if (gap > 0 && syllableIndex > 0) dividers.push({ x: left - gap / 2, lineIndex });
+  for (const letters of syllables) {
     for (const { letter, paddingLeft, width } of letters) {
       const right = left + width * fontSize;
       const glyphLeft = left + paddingLeft * fontSize;
@@ -113,8 +108,11 @@ function appendLine(
       cells.push({ letter, lineIndex, left, right, glyphLeft, glyphRight });
       left = right;
     }
+    // A divider at the end of a line shows that the word continues.
+    if (gap > 0 && cells.length < layout.word.length)
+      dividers.push({ x: left + gap / 2, lineIndex });
     left += gap;
-  });
+  }
 }
 
 export function layOutEntry(entry: DictionaryEntry, options: LayoutOptions): WordLayout {

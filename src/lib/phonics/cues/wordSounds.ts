@@ -1,6 +1,9 @@
 import type { DictionaryEntry, SoundUnit } from '../../dictionary/types';
 import { isVowelPhoneme } from '../phonemes';
 
+/** A repeated letter, or a pair that spells one sound twice: ex|cite, ac|quire, ad|just. */
+const DOUBLED_SPELLING_PATTERN = /(.)\1|[sx]c|c[kq]|dj/;
+
 /** A voiced unit, located in its word. A split digraph includes its e. */
 export interface WordSound {
   letterIndexes: number[];
@@ -71,7 +74,7 @@ function isDoubledConsonant(word: string, left: WordSound, right: WordSound): bo
   const leftPhoneme = left.phonemes.at(-1)?.replace('ER', 'R');
   return (
     left.letterIndexes.at(-1) === letterIndex - 1 &&
-    word[letterIndex - 1] === word[letterIndex] &&
+    DOUBLED_SPELLING_PATTERN.test(word.slice(letterIndex - 1, letterIndex + 1)) &&
     leftPhoneme === phoneme &&
     !isVowelPhoneme(phoneme)
   );
