@@ -139,7 +139,7 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
 
   M: defineNasal('ih1 m ih1', 12, [0.02, 0.34]),
   N: defineNasal('ih1 n ih1', 12, [0.02, 0.34]),
-  NG: defineNasal('eh1 ng', 7, [0, 0.3]),
+  NG: defineNasal('eh1 ng', 9, [0, 0.28]),
 
   F: defineContinuant(F_NOISE, WEAK_NOISE_GAIN),
   TH: defineContinuant(TH_NOISE, WEAK_NOISE_GAIN),
