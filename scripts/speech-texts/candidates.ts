@@ -40,6 +40,12 @@ function getRespellings(phonemes: readonly string[]): string[] {
   );
 }
 
+/** Returns true if CMUdict has `text`, but never as `pronunciation`. */
+function isOtherWord(text: string, pronunciation: string): boolean {
+  const variants = getPronunciations(text);
+  return variants.length > 0 && !variants.includes(pronunciation);
+}
+
 /** Ranks the risk that an engine other than the two that check `text` misreads it; 0 is least. */
 function getRiskRank(text: string, pronunciation: string): number {
   const variants = getPronunciations(text);
@@ -57,7 +63,7 @@ export function getSyllableCandidates(phonemes: readonly string[]): string[] {
   return [
     ...new Set([...getHomophones(pronunciation), ...getRespellings(pronunciation.split(' '))]),
   ]
-    .filter((text) => !isExcludedText(text))
+    .filter((text) => !isExcludedText(text) && !isOtherWord(text, pronunciation))
     .map((text) => ({ text, rank: getRiskRank(text, pronunciation) }))
     .sort((left, right) => left.rank - right.rank)
     .map(({ text }) => text);

@@ -20,16 +20,14 @@ function getPhonemes(units: readonly SoundUnit[]): string[] {
 
 /** Returns the syllable, its rime, its onset cluster and its units such as "ar" and "tion". */
 function getSyllableParts(units: SoundUnit[]): string[][] {
-  const phonemes = getPhonemes(units);
-  const vowelIndex = phonemes.findIndex(isVowelPhoneme);
-  // A word such as "psst" is played from clips, with no vowel added.
-  if (vowelIndex < 0) return [];
-
-  // A vowel's unit may begin with a consonant, as the u of "cube" does.
   const unitPhonemes = units.map((unit) => getPhonemes([unit]));
   const vowelUnitIndex = unitPhonemes.findIndex((unit) => unit.some(isVowelPhoneme));
+  // A word such as "psst" is played from clips, with no vowel added.
+  if (vowelUnitIndex < 0) return [];
+
   const onset = unitPhonemes.slice(0, vowelUnitIndex).flat();
-  const parts = [phonemes, phonemes.slice(onset.length), unitPhonemes[vowelUnitIndex]];
+  const rime = unitPhonemes.slice(vowelUnitIndex).flat();
+  const parts = [[...onset, ...rime], rime, unitPhonemes[vowelUnitIndex]];
   return onset.length > 1 ? [...parts, onset] : parts;
 }
 

@@ -16,7 +16,7 @@ const ABBREVIATIONS = `
   jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri
   ave capt col corp dept doz esp est etc ext fem gal gen gov hon inc lat lib mag masc max med mil
   min mins misc mol neg nos num para pres prof pos rad ref reg rel rep rev sec secs sen tel temp
-  vol vols ver vid viz lol dos gif ios sos ufo usa ceo dui diy ira ups iou id`.split(/\s+/);
+  vol vols ver vid viz lol dos gif ios sos ufo usa ceo dui diy ira ups iou id ids`.split(/\s+/);
 const ROMAN_NUMERAL_PATTERN = /^[lx]*(ix|iv|v?i+)$/;
 
 const EXCLUDED_TEXTS = new Set([
@@ -78,7 +78,7 @@ function getRimeConsistency(spelling: string, rime: string): number {
 
 /**
  * Returns the spellings that `rime` has in one-syllable words, the most consistent first. An
- * engine reads an unknown word by analogy, so "plide" is safer than "plied" or "plighd".
+ * engine reads an unknown word by analogy, so "zide" is safer than "zighd".
  */
 export function getRimeSpellings(rime: string): string[] {
   const normalizedRime = normalizePronunciation(rime);

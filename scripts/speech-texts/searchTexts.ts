@@ -39,15 +39,13 @@ export function createVariant(target: SpeechTarget): SpeechTarget {
   return { ...target, syllables };
 }
 
-const findFixedStrings: FindTexts = (targets) =>
-  targets
-    .map(getPronunciation)
-    .map(
-      (pronunciation) =>
-        SOUNDS.find((sound) => sound.phoneme === pronunciation && !sound.needsClip)?.speechText,
-    );
+function findFixedString(target: SpeechTarget): string | undefined {
+  const pronunciation = getPronunciation(target);
+  return SOUNDS.find((sound) => sound.phoneme === pronunciation && !sound.needsClip)?.speechText;
+}
 
-const findCheckedTexts: FindTexts = (targets) => {
+/** Returns each target's first candidate that every engine reads correctly. */
+function findCheckedTexts(targets: SpeechTarget[]): (string | undefined)[] {
   const texts: (string | undefined)[] = [];
   const candidates = targets.map(getCandidates);
   for (let round = 1; round < ROUND_BOUNDARIES.length; round++) {
@@ -59,11 +57,11 @@ const findCheckedTexts: FindTexts = (targets) => {
     for (const { index, text } of selectCorrectReadings(readings)) texts[index] ??= text;
   }
   return texts;
-};
+}
 
 /** In order of preference. A device's lexicon holds a common word even if Flite's does not. */
 const STRATEGIES: FindTexts[] = [
-  findFixedStrings,
+  (targets) => targets.map(findFixedString),
   findCheckedTexts,
   (targets) => targets.map((target) => target.homophone),
   (targets) => findCheckedTexts(targets.map(createVariant)),
