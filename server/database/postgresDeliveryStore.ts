@@ -5,7 +5,8 @@ import { Pool, type PoolClient } from 'pg';
 
 import type { DeliveryStore } from './deliveryStore';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+/** Includes the wait for a free connection, which is long when a whole class sends at once. */
+const CONNECTION_TIMEOUT_MS = 20_000;
 const QUERY_TIMEOUT_MS = 30_000;
 /** Frees the key of an instance that lost power or network; longer than any SMTP exchange. */
 const IDLE_TRANSACTION_TIMEOUT = '5min';

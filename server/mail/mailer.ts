@@ -11,7 +11,7 @@ export interface Mail extends MailContent {
 }
 
 export interface Mailer {
-  /** Resolves once the mail server has accepted `mail`. Rejects with a `MailError`. */
+  /** Resolves once the mail server has accepted `mail`. Rejects with `MailError`. */
   sendMail(mail: Mail): Promise<void>;
 }
 

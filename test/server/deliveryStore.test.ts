@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { addHours, subHours } from 'date-fns';
+import { addHours, differenceInDays, subHours } from 'date-fns';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createMemoryDeliveryStore } from '../../dev/memoryDeliveryStore';
 import { createPostgresDeliveryStore } from '../../server/database/postgresDeliveryStore';
+import { createMailServer } from '../support/createMailServer';
 import { createPostgresDatabase } from '../support/createPostgresDatabase';
 
 async function createPostgresStore(context) {
@@ -62,4 +63,11 @@ describe.each([
     await store.deliverOnce('a', deliver);
     expect(deliver).toHaveBeenCalledTimes(2);
   });
+});
+
+test('the server prunes the keys older than 90 days', async () => {
+  const pruneDeliveries = vi.fn().mockResolvedValue(undefined);
+  const deliveryStore = { ...createMemoryDeliveryStore(), pruneDeliveries };
+  await (await createMailServer({ deliveryStore })).postReport();
+  expect(differenceInDays(new Date(), pruneDeliveries.mock.lastCall[0])).toBe(90);
 });

@@ -9,7 +9,11 @@ import { startTestBackend } from '../support/startTestBackend';
 const ALLOWED_ORIGIN = 'https://app.school.test';
 const BUNDLE_PATH = `/_expo/static/js/web/index-${'0a'.repeat(16)}.js`;
 const INDEX_HTML = '<!doctype html><title>Wordsill</title>';
-const FILES = { '/index.html': INDEX_HTML, '/sw.js': '', [BUNDLE_PATH]: 'void 0;'.repeat(1000) };
+const FILES = {
+  '/index.html': INDEX_HTML,
+  '/service-worker.js': '',
+  [BUNDLE_PATH]: 'void 0;'.repeat(1000),
+};
 
 let backend;
 let webDirectory;
@@ -46,7 +50,7 @@ test.each(['/', '/settings/reports', '/sound-out?word=end.of'])(
 );
 
 test('the service worker is revalidated', async () => {
-  const response = await fetch(`${backend.url}/sw.js`);
+  const response = await fetch(`${backend.url}/service-worker.js`);
   expect(response.headers.get('cache-control')).toBe('no-cache');
 });
 

@@ -29,6 +29,13 @@ const wordSchema = z
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
 
+/** An incomplete date field gives an empty string; any other bad value is an API caller's. */
+function createDateSchema(emptyMessage: string): z.ZodISODate {
+  return z.iso.date({
+    error: ({ input }) => (input === '' ? emptyMessage : 'must be a date as yyyy-MM-dd'),
+  });
+}
+
 // The Reports form shows the messages of the next two schemas.
 
 export const emailSchema = z
@@ -39,7 +46,10 @@ export const emailSchema = z
   .pipe(z.email('Enter one email address, like name@school.org.'));
 
 export const dateRangeSchema = z
-  .object({ from: z.iso.date('Enter the first date.'), to: z.iso.date('Enter the last date.') })
+  .object({
+    from: createDateSchema('Enter the first date.'),
+    to: createDateSchema('Enter the last date.'),
+  })
   .refine((range) => countDays(range) >= 1, {
     path: ['from'],
     error: 'The first date is after the last date.',

@@ -28,9 +28,11 @@ export function isPending({ state }: Delivery): boolean {
 }
 
 /** Returns the epoch time of the next attempt: 0 for at once, Infinity for never. */
-export function getDueTime(delivery: Delivery): number {
-  if (!isPending(delivery)) return Infinity;
-  return delivery.nextAttemptAt ? Date.parse(delivery.nextAttemptAt) : 0;
+export function getDueTime(delivery: Delivery | null, now: number): number {
+  if (!delivery || !isPending(delivery)) return Infinity;
+  const dueTime = delivery.nextAttemptAt ? Date.parse(delivery.nextAttemptAt) : 0;
+  // A time beyond the longest delay means that the device's clock has been set back.
+  return dueTime > addMinutes(now, Math.max(...RETRY_DELAYS_MINUTES)).getTime() ? 0 : dueTime;
 }
 
 /** Returns the state after an attempt that ended at `endTime`; `failure` is null if it succeeded. */

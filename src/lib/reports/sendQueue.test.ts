@@ -99,6 +99,16 @@ test.each([NETWORK_FAILURE, SERVER_FAILURE])(
   },
 );
 
+test('setting the clock back does not postpone a retry', async () => {
+  const app = createApp();
+  app.addReport();
+  app.api.sendReport.mockResolvedValueOnce(SERVER_FAILURE);
+  await app.runDueJobs();
+  app.controls.currentTime = new Date(2020, 0, 1);
+  await app.runDueJobs();
+  expect(app.getJob().state).toBe('sent');
+});
+
 test('a rejected report fails at once, and queueing it again reuses its id', async () => {
   const app = createApp();
   const jobId = app.addReport();

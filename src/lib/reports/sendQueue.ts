@@ -38,11 +38,6 @@ export interface SendQueue {
 
 type Trigger = 'caller' | 'timer';
 
-function getJobDueTime(job: SendJob): number {
-  const delivery = job.getDelivery();
-  return delivery ? getDueTime(delivery) : Infinity;
-}
-
 /**
  * A job found in the `sending` state was interrupted, or is being sent by another browser tab.
  * Either way it is sent again, because the backend ignores a repeat.
@@ -54,7 +49,8 @@ export function createSendQueue({ listJobs, clock, isOnline }: SendQueueDependen
 
   async function attemptJob(job: SendJob, isProbe: boolean): Promise<'done' | 'offline'> {
     const delivery = job.getDelivery();
-    if (!delivery || getDueTime(delivery) > clock.getTime()) return 'done';
+    const now = clock.getTime();
+    if (!delivery || getDueTime(delivery, now) > now) return 'done';
 
     if (!isProbe) job.saveDelivery({ ...delivery, state: 'sending' });
     const failure = await job.sendRequest();
@@ -75,7 +71,7 @@ export function createSendQueue({ listJobs, clock, isOnline }: SendQueueDependen
   function scheduleNextRun(runStartTime: number): void {
     const now = clock.getTime();
     const delays = listJobs()
-      .map(getJobDueTime)
+      .map((job) => getDueTime(job.getDelivery(), now))
       .map((dueTime) => (dueTime <= runStartTime ? RECHECK_DELAY_MS : Math.max(0, dueTime - now)));
     const delay = Math.min(...delays);
     if (delay !== Infinity) cancelTimer = clock.startTimer(() => void enqueueRun('timer'), delay);
