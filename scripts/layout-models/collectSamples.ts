@@ -5,7 +5,9 @@ import type { Network } from '../../src/lib/page/detection/models/network';
 import { createScheduler } from '../../src/lib/page/detection/scheduler';
 import { joinSegments } from '../../src/lib/page/detection/structure/joinSegments';
 import { removeDuplicates } from '../../src/lib/page/detection/structure/removeDuplicates';
-import { describeGaps, measureLine } from '../../src/lib/page/detection/words/gapFeatures';
+import { describeGaps } from '../../src/lib/page/detection/words/gapFeatures';
+import type { Gap } from '../../src/lib/page/detection/words/measureGaps';
+import { type MeasuredLine, measureLine } from '../../src/lib/page/detection/words/spacing';
 import type { LabeledSegments } from './labelSegments';
 import type { Sample } from './trainNetwork';
 
@@ -39,6 +41,24 @@ export async function collectSegmentSamples(
   );
 }
 
+/** Returns the gap between each two words; where specks lie between them, the widest gap. */
+function findSpaces({ line, gaps }: MeasuredLine, findWord: LabeledSegments['findWord']): Set<Gap> {
+  const spaces = new Set<Gap>();
+  let span: Gap[] = [];
+  gaps.forEach((gap, index) => {
+    span.push(gap);
+    const word = findWord(gap.right, line);
+    if (!word && index < gaps.length - 1) return;
+    if (word !== findWord(span[0].left, line)) {
+      spaces.add(
+        span.reduce((widest, other) => (other.boxWidth > widest.boxWidth ? other : widest)),
+      );
+    }
+    span = [];
+  });
+  return spaces;
+}
+
 export async function collectSpaceSamples({
   segments,
   labels,
@@ -50,11 +70,10 @@ export async function collectSpaceSamples({
     .map((segment) => ({ ...segment, score: TEXT_SCORE }));
   const lines = await removeDuplicates(await joinSegments(textSegments, scheduler), scheduler);
   const measuredLines = lines.map(measureLine);
-  return measuredLines.flatMap((measuredLine) =>
-    describeGaps(measuredLine, measuredLines).flatMap(({ gap, features }) => {
-      const leftWord = findWord(gap.left, measuredLine.line);
-      const rightWord = findWord(gap.right, measuredLine.line);
-      return leftWord && rightWord ? createSample(features, leftWord !== rightWord) : [];
-    }),
-  );
+  return measuredLines.flatMap((measuredLine) => {
+    const spaces = findSpaces(measuredLine, findWord);
+    return describeGaps(measuredLine, measuredLines).map(({ gap, features }) =>
+      createSample(features, spaces.has(gap)),
+    );
+  });
 }

@@ -8,7 +8,7 @@ import { labelSegments } from './labelSegments';
 import { type Sample, trainNetwork } from './trainNetwork';
 
 const MODEL_DIRECTORY = join(import.meta.dirname, '../../src/lib/page/detection/models');
-const HIDDEN_UNIT_COUNTS = { letter: 28, segment: 20, space: 16 };
+const HIDDEN_UNIT_COUNTS = { letter: 28, segment: 24, space: 24 };
 const VALIDATION_FRACTION = 0.1;
 
 function trainModel(name: keyof typeof HIDDEN_UNIT_COUNTS, samplesByPage: Sample[][]): Network {

@@ -1,17 +1,11 @@
-import { getBottom, getCenter, getRight } from './detection/boxes';
+import { getCenter } from './detection/boxes';
+import { getBoxDistance } from './geometry';
 import type { Box, PageLayout, Point, WordBox } from './types';
 
 export interface WordMatch {
   word: WordBox;
   lineIndex: number;
   wordIndex: number;
-}
-
-function getBoxDistance(box: Box, { x, y }: Point): number {
-  return Math.hypot(
-    Math.max(box.x - x, 0, x - getRight(box)),
-    Math.max(box.y - y, 0, y - getBottom(box)),
-  );
 }
 
 /**

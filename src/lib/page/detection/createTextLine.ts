@@ -1,8 +1,8 @@
+import { clamp } from '../geometry';
 import type { Box, Point, Size, TextLine } from '../types';
 import { getBottom, getCenterX, getRight, getUnion } from './boxes';
 import { type Glyph, toLayerPoint } from './lines/glyphs';
 import { getBaselineY, type Segment } from './lines/segment';
-import { clamp } from './statistics';
 
 // Multiples of the ascent.
 const DESCENT = 0.32;

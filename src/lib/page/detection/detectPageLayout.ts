@@ -8,11 +8,11 @@ import type { Segment } from './lines/segment';
 import { createScheduler, type Scheduler } from './scheduler';
 import { groupBlocks } from './structure/groupBlocks';
 import { inferAscents } from './structure/inferAscents';
+import { isTextBlock } from './structure/isTextBlock';
 import { joinSegments } from './structure/joinSegments';
 import { orderBlocks } from './structure/orderBlocks';
 import { removeDuplicates } from './structure/removeDuplicates';
-import { measureLine } from './words/gapFeatures';
-import { removeUnderlines } from './words/removeUnderlines';
+import { measureLine } from './words/spacing';
 import { splitWords } from './words/splitWords';
 
 /** Stored with a cached layout. Increment it when detection changes, so that pages are analyzed again. */
@@ -42,7 +42,8 @@ export function getWorkingSize({ width, height }: Size): Size {
 async function findTextBlocks(image: GrayImage, scheduler: Scheduler): Promise<Segment[][]> {
   const segments = await scoreSegments(await findSegments(image, scheduler), scheduler);
   const lines = await removeDuplicates(await joinSegments(segments, scheduler), scheduler);
-  return orderBlocks(await groupBlocks(lines, scheduler), scheduler);
+  const blocks = await groupBlocks(lines, scheduler);
+  return orderBlocks(blocks.filter(isTextBlock), scheduler);
 }
 
 /**
@@ -59,9 +60,7 @@ export async function detectPageLayout(
   const image = await decodeLuminance(workingJpeg, scheduler);
   const blocks = await findTextBlocks(image, scheduler);
   const blockIndexes = blocks.flatMap((block, blockIndex) => block.map(() => blockIndex));
-  const measuredLines = await scheduler.map(blocks.flatMap(inferAscents), (line) =>
-    measureLine(removeUnderlines(line)),
-  );
+  const measuredLines = await scheduler.map(blocks.flatMap(inferAscents), measureLine);
   const lines = await scheduler.map(measuredLines, (measuredLine, index) => {
     const words = splitWords(measuredLine, measuredLines);
     return {

@@ -31,10 +31,6 @@ export function getSimilarity(first: number, second: number): number {
   return first < second ? first / second : second / first;
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return value < minimum ? minimum : value > maximum ? maximum : value;
-}
-
 /** Ridge regression: `priorWeight`, in squared pixels, pulls a short line's slope to `priorSlope`. */
 export function fitLine(
   points: readonly Point[],

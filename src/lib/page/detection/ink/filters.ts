@@ -68,12 +68,21 @@ function applyKernel({ width, height, pixels }: GrayImage, kernel: Kernel): Gray
   return output;
 }
 
-export function dilateImage(image: GrayImage): GrayImage {
-  return applyKernel(image, writeMaximums);
-}
-
 export function erodeImage(image: GrayImage): GrayImage {
   return applyKernel(image, writeMinimums);
+}
+
+/** Fills dark features up to two pixels wide, except on the border, past which they may continue. */
+export function closeImage(image: GrayImage): GrayImage {
+  const { width, pixels } = image;
+  const dilated = applyKernel(image, writeMaximums);
+  dilated.pixels.set(pixels.subarray(0, width));
+  dilated.pixels.set(pixels.subarray(-width), pixels.length - width);
+  for (let index = 0; index < pixels.length; index += width) {
+    dilated.pixels[index] = pixels[index];
+    dilated.pixels[index + width - 1] = pixels[index + width - 1];
+  }
+  return erodeImage(dilated);
 }
 
 export function blurImage(image: GrayImage): GrayImage {

@@ -1,6 +1,6 @@
 import type { Point } from '../../types';
 import { createGrayImage, getPixel, type GrayImage } from '../grayImage';
-import { blurImage, dilateImage, erodeImage, invertImage, subtractImage } from './filters';
+import { blurImage, closeImage, erodeImage, invertImage, subtractImage } from './filters';
 import { CELL_SIZE, type CellStatistics, type PyramidLevel } from './imagePyramid';
 
 /** XORed with a pixel so that ink is darker than paper. */
@@ -45,8 +45,8 @@ function invertCells({ minimum, maximum, mean }: CellStatistics): CellStatistics
  */
 export function createInkLayer({ image, scale, cells }: PyramidLevel, polarity: number): InkLayer {
   const { minimum, maximum, mean } = polarity === Polarity.darkInk ? cells : invertCells(cells);
-  // The second erosion gives a cell that straddles an edge the level of its darker side.
-  const paper = erodeImage(erodeImage(dilateImage(maximum)));
+  // The erosion gives a cell that straddles an edge the level of its darker side.
+  const paper = erodeImage(closeImage(maximum));
   const inkLevels = erodeImage(erodeImage(minimum)).pixels;
   const localMeans = blurImage(mean).pixels;
   const noise = estimateNoise(subtractImage(paper, minimum));

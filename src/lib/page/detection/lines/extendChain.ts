@@ -20,13 +20,17 @@ export interface TraceContext {
   clipped: Set<Glyph>;
 }
 
-/** Where a line is expected to continue. */
+type Direction = -1 | 1;
+
+/** Where and how a line is expected to continue. */
 interface Band {
+  direction: Direction;
+  lastLetter: Glyph;
   centerline: LinearFit;
   letterHeight: number;
+  /** Whether the line is long enough for its band to be trusted to cut a glyph. */
+  canClip: boolean;
 }
-
-type Direction = -1 | 1;
 
 /** How many letters at the end of a chain predict its continuation. */
 const FIT_LETTER_COUNT = 14;
@@ -51,8 +55,8 @@ function isOversized({ slices }: Glyph, { letterHeight }: Band): boolean {
   return slices.some((slice) => slice.height > MAX_LETTER_HEIGHT * letterHeight);
 }
 
-function isLetterInBand(glyph: Glyph, band: Band, direction: Direction): boolean {
-  const nearSlice = glyph.slices[direction > 0 ? 0 : glyph.slices.length - 1];
+function isLetterInBand(glyph: Glyph, band: Band): boolean {
+  const nearSlice = glyph.slices[band.direction > 0 ? 0 : glyph.slices.length - 1];
   return (
     nearSlice.height >= MIN_LETTER_HEIGHT * band.letterHeight &&
     getOffset(nearSlice, band) <= MAX_LETTER_OFFSET
@@ -68,59 +72,83 @@ function getLeadingEdge(box: Box, direction: Direction): number {
   return direction > 0 ? getRight(box) : -box.x;
 }
 
-/** Assigns and returns the letters that follow `last`, stepping over punctuation. */
-function takeNextLetters(
-  last: Glyph,
-  band: Band,
-  direction: Direction,
-  canClip: boolean,
-  context: TraceContext,
+/** Returns the unassigned glyphs just ahead in `band`, nearest first. */
+function findCandidates(
+  { direction, lastLetter, centerline, letterHeight }: Band,
+  { searchGlyphs, assigned }: TraceContext,
 ): Glyph[] {
-  const { centerline, letterHeight } = band;
-  const start = getLeadingEdge(last, direction);
   const width = (MAX_MARK_SPAN + MAX_GAP) * letterHeight;
-  const x = direction > 0 ? start : -start - width;
+  const x = direction > 0 ? getRight(lastLetter) : lastLetter.x - width;
   const y = predictY(centerline, x + width / 2) - BAND_RADIUS * letterHeight;
-  const candidates = context
-    .searchGlyphs({ x, y, width, height: 2 * BAND_RADIUS * letterHeight })
-    .filter((glyph) => !context.assigned.has(glyph))
+  return searchGlyphs({ x, y, width, height: 2 * BAND_RADIUS * letterHeight })
+    .filter((glyph) => !assigned.has(glyph))
     .sort((first, second) =>
       direction > 0 ? first.x - second.x : getRight(second) - getRight(first),
     );
+}
 
-  const letters: Glyph[] = [];
-  let edge = start;
-  for (const glyph of candidates) {
-    if (getLeadingEdge(glyph, direction) - glyph.width - edge > MAX_GAP * letterHeight) break;
-    const inkSimilarity = getInkSimilarity(glyph, last);
-    let passed = [glyph];
-    if (isOversized(glyph, band)) {
-      if (
-        !canClip ||
-        inkSimilarity < MIN_CLIPPED_INK_SIMILARITY ||
-        glyph.height > MAX_CLIPPED_HEIGHT * letterHeight
-      )
-        continue;
-      passed = clipGlyph(glyph, context.layer, (point) => isInBand(point, band)).filter(
-        (part) => isLetterInBand(part, band, direction) && direction * getCenterX(part) > start,
-      );
-      if (passed.length > 0) context.clipped.add(glyph);
-      letters.push(...passed);
-    } else if (isLetterInBand(glyph, band, direction)) {
-      if (inkSimilarity < MIN_LETTER_INK_SIMILARITY) continue;
-      context.assigned.add(glyph);
-      letters.push(glyph);
-    } else if (
-      getOffset(glyph, band) > BAND_RADIUS ||
-      glyph.contrast < MIN_MARK_CONTRAST_RATIO * last.contrast
-    ) {
-      continue;
-    }
-    edge = Math.max(edge, ...passed.map((part) => getLeadingEdge(part, direction)));
-  }
-  return letters.sort(
-    (first, second) => getLeadingEdge(first, direction) - getLeadingEdge(second, direction),
+/** Cuts this line's letters out of a glyph that spans lines, as when a p touches the l below it. */
+function takeClippedLetters(glyph: Glyph, band: Band, { layer, clipped }: TraceContext): Glyph[] {
+  const { direction, lastLetter, letterHeight, canClip } = band;
+  const isLikeText =
+    glyph.height <= MAX_CLIPPED_HEIGHT * letterHeight &&
+    getInkSimilarity(glyph, lastLetter) >= MIN_CLIPPED_INK_SIMILARITY;
+  if (!canClip || !isLikeText) return [];
+  const letters = clipGlyph(glyph, layer, (point) => isInBand(point, band))
+    .filter((part) => isLetterInBand(part, band))
+    .filter((part) => direction * getCenterX(part) > getLeadingEdge(lastLetter, direction));
+  if (letters.length > 0) clipped.add(glyph);
+  return letters;
+}
+
+/** Returns the letters that `glyph` adds to the line, and records them in `context`. */
+function takeLetters(glyph: Glyph, band: Band, context: TraceContext): Glyph[] {
+  if (isOversized(glyph, band)) return takeClippedLetters(glyph, band, context);
+  if (!isLetterInBand(glyph, band)) return [];
+  if (getInkSimilarity(glyph, band.lastLetter) < MIN_LETTER_INK_SIMILARITY) return [];
+  context.assigned.add(glyph);
+  return [glyph];
+}
+
+function isPunctuation(glyph: Glyph, band: Band): boolean {
+  return (
+    !isOversized(glyph, band) &&
+    !isLetterInBand(glyph, band) &&
+    getOffset(glyph, band) <= BAND_RADIUS &&
+    glyph.contrast >= MIN_MARK_CONTRAST_RATIO * band.lastLetter.contrast
   );
+}
+
+/** Returns the next few letters in `band`, stepping over punctuation. */
+function takeNextLetters(band: Band, context: TraceContext): Glyph[] {
+  const getEdge = (box: Box): number => getLeadingEdge(box, band.direction);
+  const nextLetters: Glyph[] = [];
+  let edge = getEdge(band.lastLetter);
+  for (const glyph of findCandidates(band, context)) {
+    if (getEdge(glyph) - glyph.width - edge > MAX_GAP * band.letterHeight) break;
+    const letters = takeLetters(glyph, band, context);
+    nextLetters.push(...letters);
+    if (letters.length > 0) edge = Math.max(edge, ...letters.map(getEdge));
+    else if (isPunctuation(glyph, band)) edge = Math.max(edge, getEdge(glyph));
+  }
+  return nextLetters.sort((first, second) => getEdge(first) - getEdge(second));
+}
+
+/** `letters` are ordered in `direction`. */
+function predictBand(letters: Glyph[], direction: Direction, letterHeight: number): Band {
+  const lastLetter = letters[letters.length - 1];
+  const lastX = direction * getLeadingEdge(lastLetter, direction);
+  const slices = getSlices(letters.slice(-FIT_LETTER_COUNT));
+  const nearSlices = slices.filter(
+    ({ x }) => Math.abs(x - lastX) < FIT_LETTER_COUNT * letterHeight,
+  );
+  return {
+    direction,
+    lastLetter,
+    centerline: fitCenterline(nearSlices, letterHeight),
+    letterHeight,
+    canClip: slices.length >= MIN_SLICE_COUNT_TO_CLIP,
+  };
 }
 
 /** Follows the line of `chain` in one direction, as far as the first gap wider than a word space. */
@@ -128,22 +156,9 @@ export function extendChain(chain: Glyph[], direction: Direction, context: Trace
   const letters = direction > 0 ? [...chain] : [...chain].reverse();
   let letterHeight = getLetterHeight(getSlices(chain));
   for (;;) {
-    const slices = getSlices(letters.slice(-FIT_LETTER_COUNT));
-    if (letters.length <= FIT_LETTER_COUNT) letterHeight = getLetterHeight(slices);
-    const last = letters[letters.length - 1];
-    const lastX = direction * getLeadingEdge(last, direction);
-    const nearSlices = slices.filter(
-      (slice) => Math.abs(slice.x - lastX) < FIT_LETTER_COUNT * letterHeight,
-    );
-    const band = { centerline: fitCenterline(nearSlices, letterHeight), letterHeight };
-    const nextLetters = takeNextLetters(
-      last,
-      band,
-      direction,
-      slices.length >= MIN_SLICE_COUNT_TO_CLIP,
-      context,
-    );
+    const nextLetters = takeNextLetters(predictBand(letters, direction, letterHeight), context);
     if (nextLetters.length === 0) return direction > 0 ? letters : letters.reverse();
     letters.push(...nextLetters);
+    if (letters.length <= FIT_LETTER_COUNT) letterHeight = getLetterHeight(getSlices(letters));
   }
 }

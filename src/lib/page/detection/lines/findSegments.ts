@@ -6,6 +6,7 @@ import type { Scheduler } from '../scheduler';
 import { chainGlyphs } from './chainGlyphs';
 import { estimateSkew } from './estimateSkew';
 import { createGlyph, deskewLayer, type Glyph, indexGlyphs } from './glyphs';
+import { removeUnderline } from './removeUnderline';
 import type { Segment } from './segment';
 import { traceSegments } from './traceSegments';
 
@@ -51,9 +52,9 @@ export async function findSegments(image: GrayImage, scheduler: Scheduler): Prom
   for (const { layer, components } of contents) {
     const deskewedLayer = deskewLayer(layer, skewAngle);
     const glyphs = await scheduler.map(components, (component) =>
-      createGlyph(component, deskewedLayer),
+      removeUnderline(createGlyph(component, deskewedLayer), deskewedLayer),
     );
-    segments.push(...(await traceSegments(deskewedLayer, glyphs, scheduler)));
+    segments.push(...(await traceSegments(deskewedLayer, glyphs.flat(), scheduler)));
   }
   return segments.filter(
     ({ ascent, layer: { scale } }) =>

@@ -1,6 +1,7 @@
+import { clamp } from '../../geometry';
 import type { Box, Point } from '../../types';
 import { getBottom, getCenter, getCenterX, getUnion } from '../boxes';
-import { clamp, fitLine, getQuantile, type LinearFit, predictY } from '../statistics';
+import { fitLine, getQuantile, type LinearFit, predictY } from '../statistics';
 import { type DeskewedLayer, getSlices, type Glyph, type InkStyle } from './glyphs';
 
 /** A row of glyphs that may be a line of text or part of one, in deskewed coordinates. */
@@ -102,5 +103,5 @@ export function createSegment(layer: DeskewedLayer, letters: Glyph[]): Segment {
 }
 
 export function addMarks(segment: Segment, marks: Glyph[]): Segment {
-  return { ...segment, marks, box: getUnion([segment.box, ...marks]) };
+  return { ...segment, marks: segment.marks.concat(marks), box: getUnion([segment.box, ...marks]) };
 }

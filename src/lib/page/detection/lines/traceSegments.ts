@@ -1,3 +1,4 @@
+import { padBox } from '../../geometry';
 import { getCenter } from '../boxes';
 import type { Scheduler } from '../scheduler';
 import { getSum } from '../statistics';
@@ -10,6 +11,8 @@ import { addMarks, createSegment, getElevation, getLetterHeight, type Segment } 
 const MAX_SEGMENT_COUNT = 400;
 /** A chained glyph taller than this many letter heights may belong to two lines. */
 const MAX_SEED_HEIGHT = 1.7;
+/** A shorter segment may be part of a picture, and its marks the letters of a word next to it. */
+const MIN_LETTER_COUNT_TO_OWN_MARKS = 5;
 // Multiples of the ascent.
 const MARK_MARGIN = 0.7;
 const MAX_MARK_HEIGHT = 1.5;
@@ -18,6 +21,13 @@ const MIN_MARK_ELEVATION = -0.35;
 const MAX_MARK_ELEVATION = 1.2;
 /** In x-heights, for segments whose only tall feature is the dot of an i. */
 const MAX_DOT_ELEVATION = 1.55;
+
+/** Returns the number of vertical strokes in `chain`, weighted by their contrast. */
+function getRank(chain: Glyph[]): number {
+  return getSum(
+    chain.map(({ component: { contrast, runs, height } }) => (contrast * runs.length) / height),
+  );
+}
 
 /** Returns the longest stretch of `chain` that is unassigned and of even height. */
 function getSeed(chain: Glyph[], { assigned, clipped }: TraceContext): Glyph[] {
@@ -38,13 +48,7 @@ function findMarks(segment: Segment, { searchGlyphs, assigned }: TraceContext): 
   const { box, ascent, xHeight, contrast } = segment;
   const margin = MARK_MARGIN * ascent;
   const maxElevation = Math.max(MAX_MARK_ELEVATION, (MAX_DOT_ELEVATION * xHeight) / ascent);
-  const region = {
-    x: box.x - margin,
-    y: box.y - margin,
-    width: box.width + 2 * margin,
-    height: box.height + 2 * margin,
-  };
-  return searchGlyphs(region).filter((glyph) => {
+  return searchGlyphs(padBox(box, margin, margin)).filter((glyph) => {
     if (assigned.has(glyph) || glyph.contrast < MIN_MARK_CONTRAST_RATIO * contrast) return false;
     const elevation = getElevation(segment, getCenter(glyph));
     return (
@@ -56,13 +60,21 @@ function findMarks(segment: Segment, { searchGlyphs, assigned }: TraceContext): 
   });
 }
 
+function assignMarks(segment: Segment, context: TraceContext): Segment {
+  const marks = findMarks(segment, context).filter((glyph) => !segment.marks.includes(glyph));
+  if (segment.letters.length >= MIN_LETTER_COUNT_TO_OWN_MARKS) {
+    marks.forEach((glyph) => context.assigned.add(glyph));
+  }
+  return addMarks(segment, marks);
+}
+
 function traceSegment(seed: Glyph[], context: TraceContext): Segment {
   seed.forEach((glyph) => context.assigned.add(glyph));
   const letters = extendChain(extendChain(seed, 1, context), -1, context);
-  const segment = createSegment(context.layer, letters);
-  const marks = findMarks(segment, context);
-  marks.forEach((glyph) => context.assigned.add(glyph));
-  return addMarks(segment, marks);
+  const bareSegment = createSegment(context.layer, letters);
+  const segment = assignMarks(bareSegment, context);
+  // A second round reaches the quotation mark after a final comma.
+  return segment.box.width > bareSegment.box.width ? assignMarks(segment, context) : segment;
 }
 
 /** Grows the chains of one layer into segments, the most text-like chain first. */
@@ -74,14 +86,7 @@ export async function traceSegments(
   const searchGlyphs = indexGlyphs(glyphs);
   const context: TraceContext = { layer, searchGlyphs, assigned: new Set(), clipped: new Set() };
   const rankedChains = (await chainGlyphs(glyphs, searchGlyphs, scheduler))
-    .map((chain) => ({
-      chain,
-      rank: getSum(
-        chain.map(
-          (glyph) => (glyph.contrast * glyph.component.runs.length) / Math.sqrt(glyph.height),
-        ),
-      ),
-    }))
+    .map((chain) => ({ chain, rank: getRank(chain) }))
     .sort((first, second) => second.rank - first.rank);
 
   const segments: Segment[] = [];

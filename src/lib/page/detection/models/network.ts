@@ -7,6 +7,11 @@ export interface Network {
 /** Returns the log-odds of the positive class. */
 export function evaluateNetwork({ hiddenUnits, outputBias }: Network, features: number[]): number {
   const featureCount = features.length;
+  if (featureCount !== hiddenUnits[0].weights.length) {
+    throw new RangeError(
+      `network takes ${hiddenUnits[0].weights.length} features, not ${featureCount}; run generate:layout-models`,
+    );
+  }
   let logit = outputBias;
   for (let unitIndex = 0; unitIndex < hiddenUnits.length; unitIndex++) {
     const { weights, bias, outputWeight } = hiddenUnits[unitIndex];

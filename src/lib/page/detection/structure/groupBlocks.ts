@@ -15,7 +15,11 @@ function getLinePitch(upper: Segment, lower: Segment): number {
 }
 
 /** Returns the adjacent line below (1) or above (-1), unless two columns are equally adjacent. */
-function findAdjacentLine(line: Segment, lines: Segment[], direction: 1 | -1): Segment | undefined {
+function findAdjacentLine<Line extends Segment>(
+  line: Line,
+  lines: Line[],
+  direction: 1 | -1,
+): Line | undefined {
   const reach = line.box.height + MAX_LINE_PITCH * line.ascent;
   const [nearest, secondNearest] = lines
     .filter(
@@ -34,8 +38,11 @@ function findAdjacentLine(line: Segment, lines: Segment[], direction: 1 | -1): S
 }
 
 /** Groups `lines` into blocks of vertically adjacent lines, each ordered from top to bottom. */
-export async function groupBlocks(lines: Segment[], scheduler: Scheduler): Promise<Segment[][]> {
-  const successors = new Map<Segment, Segment>();
+export async function groupBlocks<Line extends Segment>(
+  lines: Line[],
+  scheduler: Scheduler,
+): Promise<Line[][]> {
+  const successors = new Map<Line, Line>();
   await scheduler.map(lines, (line) => {
     const below = findAdjacentLine(line, lines, 1);
     if (below && findAdjacentLine(below, lines, -1) === line) successors.set(line, below);

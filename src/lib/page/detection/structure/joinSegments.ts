@@ -127,12 +127,13 @@ export async function joinSegments(
   const candidates = segments
     .filter(({ score }) => score > MIN_DOUBTFUL_SCORE)
     .sort((first, second) => first.box.x - second.box.x);
+  // Each row lists its segments from right to left.
   const rows: ScoredSegment[][] = [];
   await scheduler.map(candidates, (right) => {
-    const row = rows.find(
-      ([left]) => canJoin(left, right) && isWordSpace(left, right, textSegments),
-    );
-    if (row) row.unshift(right);
+    const [nearestRow] = rows
+      .filter((row) => canJoin(row[0], right))
+      .sort((first, second) => getRight(second[0].box) - getRight(first[0].box));
+    if (nearestRow && isWordSpace(nearestRow[0], right, textSegments)) nearestRow.unshift(right);
     else rows.push([right]);
   });
   return scheduler.map(

@@ -8,14 +8,19 @@ import type { Scheduler } from '../scheduler';
 const MIN_DUPLICATE_COVERAGE = 0.8;
 /** A line that larger lines cover by more than this fraction is a piece of them. */
 const MIN_FRAGMENT_COVERAGE = 0.4;
-/** In log-odds per unit of log scale, since word spaces are clearer on a finer pyramid level. */
-const SCALE_PENALTY = 3;
+/** In pixels of a pyramid level: smaller words run together, and larger strokes come out hollow. */
+const IDEAL_ASCENT = 32;
+/** In log-odds, per e-fold difference from `IDEAL_ASCENT`. */
+const SIZE_PENALTY = 5;
+/** Higher scores are all equally certain. */
+const MAX_SCORE = 5;
 // The extent of a line, in multiples of its ascent.
 const MIN_ELEVATION = -0.3;
 const MAX_ELEVATION = 1.1;
 
-function getQuality({ score, layer }: ScoredSegment): number {
-  return score - SCALE_PENALTY * Math.log(layer.scale);
+function getQuality({ score, ascent, layer }: ScoredSegment): number {
+  const sizeError = Math.abs(Math.log(ascent / layer.scale / IDEAL_ASCENT));
+  return Math.min(score, MAX_SCORE) - SIZE_PENALTY * sizeError;
 }
 
 function getArea({ box, ascent }: Segment): number {
@@ -54,7 +59,7 @@ async function suppressCoveredLines(
 export async function removeDuplicates(
   lines: ScoredSegment[],
   scheduler: Scheduler,
-): Promise<Segment[]> {
+): Promise<ScoredSegment[]> {
   const bestLines = await suppressCoveredLines(
     lines,
     getQuality,

@@ -1,20 +1,9 @@
-import { getBottom, getCenterX } from '../boxes';
+import { getBottom, getCenterX, getRight } from '../boxes';
 import { getLevel } from '../ink/inkLayer';
 import { type Glyph, toLayerPoint } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';
-import { getQuantile, getSimilarity, getSum } from '../statistics';
-import { type Gap, measureGaps } from './measureGaps';
-
-/** Typical gap widths, as multiples of the ascent. */
-interface Spacing {
-  letterGap: number;
-  wordGap: number;
-}
-
-export interface MeasuredLine extends Spacing {
-  line: Segment;
-  gaps: Gap[];
-}
+import type { Gap } from './measureGaps';
+import { getPageSpacing, type MeasuredLine, type Spacing } from './spacing';
 
 export interface DescribedGap {
   gap: Gap;
@@ -24,57 +13,10 @@ export interface DescribedGap {
 /** A narrower gap is never a word space, and is not worth classifying. */
 const MIN_SPACE_WIDTH = 0.12;
 const MIN_SPACE_TO_WORD_GAP = 0.35;
-/** Keeps one very wide space from forming a cluster of its own. */
-const MAX_CLUSTERED_WIDTH = 0.8;
 const MAX_RELATIVE_WIDTH = 1.5;
-const MIN_STYLE_SIMILARITY = 0.75;
+// Fractions of the x-height.
+const MIN_LETTER_HEIGHT = 0.75;
 const SAMPLE_HEIGHTS = [0.1, 0.3, 0.5, 0.7, 0.9];
-
-/** Splits the gaps into a narrow and a wide cluster by Otsu's method. */
-function estimateSpacing(gaps: Gap[]): Spacing {
-  const widths = gaps
-    .filter(({ width }) => width > 0)
-    .map(({ width }) => Math.min(width, MAX_CLUSTERED_WIDTH))
-    .sort((first, second) => first - second);
-  const total = getSum(widths);
-  let spacing = { letterGap: widths[0] ?? 0, wordGap: widths[0] ?? 0 };
-  let maxVariance = 0;
-  for (let count = 1, sum = 0; count < widths.length; count++) {
-    sum += widths[count - 1];
-    const letterGap = sum / count;
-    const wordGap = (total - sum) / (widths.length - count);
-    const variance = count * (widths.length - count) * (wordGap - letterGap) ** 2;
-    if (variance > maxVariance) {
-      maxVariance = variance;
-      spacing = { letterGap, wordGap };
-    }
-  }
-  return spacing;
-}
-
-export function measureLine(line: Segment): MeasuredLine {
-  const gaps = measureGaps(line);
-  return { line, gaps, ...estimateSpacing(gaps) };
-}
-
-/** Returns the spacing of the lines in the same type, since a short line says little about its own. */
-function getPageSpacing({ line }: MeasuredLine, pageLines: MeasuredLine[]): Spacing {
-  const peers = pageLines.filter(
-    ({ line: other }) =>
-      other.box.width >= line.box.width / 2 &&
-      getSimilarity(other.strokeWidth, line.strokeWidth) >= MIN_STYLE_SIMILARITY &&
-      Math.max(
-        getSimilarity(other.ascent, line.ascent),
-        getSimilarity(other.xHeight, line.xHeight),
-      ) >= MIN_STYLE_SIMILARITY,
-  );
-  const getMedian = (key: keyof Spacing): number =>
-    getQuantile(
-      peers.map((peer) => peer[key] * peer.line.ascent),
-      0.5,
-    ) / line.ascent;
-  return { letterGap: getMedian('letterGap'), wordGap: getMedian('wordGap') };
-}
 
 /** Returns the darkest level in the middle of the gap, from 0 (paper) to 1 (ink): a faint hairline. */
 function getResidualInk(
@@ -97,9 +39,10 @@ function getRelativeWidth({ width }: Gap, { letterGap, wordGap }: Spacing): numb
   );
 }
 
-function getShapeFeatures(glyph: Glyph, { baseline, ascent }: Segment): number[] {
+function getShapeFeatures(glyph: Glyph, { baseline, ascent, contrast }: Segment): number[] {
   const baselineY = getBaselineY(baseline, getCenterX(glyph));
   return [
+    Math.min(1, glyph.contrast / contrast),
     Math.log(glyph.width / ascent),
     (baselineY - glyph.y) / ascent,
     (baselineY - getBottom(glyph)) / ascent,
@@ -111,6 +54,33 @@ function getAdjacentWidth(gaps: Gap[], index: number, direction: 1 | -1): number
   do index += direction;
   while (gaps[index]?.width <= 0);
   return gaps[index]?.width ?? 1;
+}
+
+function isMark({ height }: Glyph, { xHeight }: Segment): boolean {
+  return height < MIN_LETTER_HEIGHT * xHeight;
+}
+
+/** Returns the consecutive gaps from the letter before `gaps[index]` to the letter after it. */
+function getGapsBetweenLetters(gaps: Gap[], index: number, line: Segment): Gap[] {
+  let first = index;
+  let last = index;
+  while (first > 0 && isMark(gaps[first].left, line)) first--;
+  while (last < gaps.length - 1 && isMark(gaps[last].right, line)) last++;
+  return gaps.slice(first, last + 1);
+}
+
+function getSpanWidth(gaps: Gap[], { ascent }: Segment): number {
+  return (gaps[gaps.length - 1].right.x - getRight(gaps[0].left)) / ascent;
+}
+
+/** The punctuation and specks between two letters hold at most one space, usually their widest gap. */
+function getSpanFeatures(gap: Gap, span: Gap[], line: Segment): number[] {
+  return [
+    Number(span.every(({ boxWidth }) => boxWidth <= gap.boxWidth)),
+    Number(isMark(span[0].left, line) || isMark(span[span.length - 1].right, line)),
+    getSpanWidth(span, line),
+    Math.log(span.length),
+  ];
 }
 
 /** Returns the space network's input for each gap of a line that could be a word space. */
@@ -136,7 +106,10 @@ export function describeGaps(
     MIN_SPACE_TO_WORD_GAP * Math.min(wordGap, pageSpacing.wordGap),
   );
   return gaps.flatMap((gap, index) => {
-    if (Math.max(gap.width, Math.min(gap.coreWidth, gap.clearance)) < minWidth) return [];
+    const span = getGapsBetweenLetters(gaps, index, line);
+    const isWide = Math.max(gap.width, Math.min(gap.coreWidth, gap.clearance)) >= minWidth;
+    const isInWideSpan = gap.boxWidth > 0 && getSpanWidth(span, line) >= 2 * minWidth;
+    if (!isWide && !isInWideSpan) return [];
     const features = lineFeatures.concat(
       gap.boxWidth,
       gap.coreWidth,
@@ -147,6 +120,7 @@ export function describeGaps(
       getAdjacentWidth(gaps, index, -1),
       getAdjacentWidth(gaps, index, 1),
       getResidualInk(gap, line),
+      getSpanFeatures(gap, span, line),
       getShapeFeatures(gap.left, line),
       getShapeFeatures(gap.right, line),
     );

@@ -1,7 +1,7 @@
+import { clamp } from '../../geometry';
 import { getCenterX, getRight } from '../boxes';
 import type { Glyph } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';
-import { clamp } from '../statistics';
 
 /** The white space between two consecutive glyphs. Widths are multiples of the line's ascent. */
 export interface Gap {

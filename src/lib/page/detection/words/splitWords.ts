@@ -2,7 +2,8 @@ import { getOverlapX, getUnion } from '../boxes';
 import type { Glyph } from '../lines/glyphs';
 import { evaluateNetwork } from '../models/network';
 import spaceNetwork from '../models/space.generated.json';
-import { describeGaps, type MeasuredLine } from './gapFeatures';
+import { describeGaps } from './gapFeatures';
+import type { MeasuredLine } from './spacing';
 
 /** Moves each group that has no letter, such as a spaced dash, into the nearest word. */
 function attachPunctuation(groups: Glyph[][], letters: Set<Glyph>): Glyph[][] {
