@@ -1,16 +1,15 @@
-import { joinGraphemes, type StoredEntry } from '../../src/lib/dictionary/packedEntry';
+import type { StoredEntry } from '../../src/lib/dictionary/packedEntry';
+import { joinGraphemes } from '../../src/lib/dictionary/soundUnits';
 import type { SoundUnit } from '../../src/lib/dictionary/types';
 import { findLemma } from './morphology/findLemma';
 import { stripStress } from './phonemes';
-import { getCmudictPronunciations } from './pronunciation/attestedPronunciations';
 import { createAnalyzer, type Analyzer } from './pronunciation/createAnalyzer';
 import { readEnginePronunciations } from './pronunciation/engineTable';
 import { getHeteronymReadings } from './pronunciation/heteronymReadings';
 import { VOCABULARY, type Headword } from './sources/vocabulary';
 import { isExcluded } from './suitability';
 import { buildSoundUnits } from './syllables/buildSoundUnits';
-import { INITIALISMS } from './tables/additionalWords';
-import { ABBREVIATIONS, LETTER_NAMES } from './tables/pronunciations';
+import { ABBREVIATIONS, INITIALISMS, LETTER_NAMES } from './tables/abbreviations';
 
 function buildWordEntries(
   word: string,
@@ -64,10 +63,7 @@ function buildAbbreviationEntries(): StoredEntry[] {
 /** Returns every entry of the dictionary. The entries of one word are adjacent, the default first. */
 export function buildEntries(): StoredEntry[] {
   const enginePronunciations = readEnginePronunciations();
-  const analyzer = createAnalyzer({
-    getAttestedPronunciations: getCmudictPronunciations,
-    getEnginePronunciation: (word) => enginePronunciations.get(word),
-  });
+  const analyzer = createAnalyzer((word) => enginePronunciations.get(word));
   const abbreviationEntries = buildAbbreviationEntries();
   const abbreviationKeys = new Set(abbreviationEntries.map(({ word }) => word.toLowerCase()));
   const entries = [...VOCABULARY]

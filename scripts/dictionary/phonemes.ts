@@ -20,7 +20,8 @@ export function getFinalPhoneme(phonemes: Phonemes): string {
 export function getComparisonKey(phonemes: Phonemes): string {
   return stripStress(
     phonemes
-      .replace(/ER0/g, 'R')
+      .replace(/ER\d/g, 'R')
+      .replace(/(?<=(Y|CH|JH|SH|ZH) )AH0 W/g, 'UW0')
       .replace(/[AI]H0 (?=[LR])/g, '')
       .replace(/\b(HH (?=W)|(?<=UW\d )W )/g, ''),
   )
@@ -30,4 +31,19 @@ export function getComparisonKey(phonemes: Phonemes): string {
     .replace(/UW R/g, 'UH R')
     .replace(/NG (?=[KG])/g, 'N ')
     .replace(/\b([^AEIOU ]+) \1\b/g, '$1');
+}
+
+/** Like comparing by `getComparisonKey`, but a stressed AH, IH or IY must be the same in both. */
+export function isSamePronunciation(left: Phonemes, right: Phonemes): boolean {
+  const listVowels = (phonemes: Phonemes): string[] =>
+    phonemes.replace(/[AI]H0 (?=[LR])/g, '').match(/(AH|IH|IY)\d/g) ?? [];
+  const rightVowels = listVowels(right);
+  return (
+    getComparisonKey(left) === getComparisonKey(right) &&
+    listVowels(left).every(
+      (vowel, index) =>
+        stripStress(vowel) === stripStress(rightVowels[index] ?? '') ||
+        !/1/.test(vowel + rightVowels[index]),
+    )
+  );
 }

@@ -1,6 +1,11 @@
 import type { StoredEntry } from '../../src/lib/dictionary/packedEntry';
 import { loadPackageData } from './sources/packageFiles';
-import { EXCLUDED_LEMMAS, EXCLUDED_WORD_PATTERN, UNSUGGESTED_LEMMAS } from './tables/exclusions';
+import {
+  EXCLUDED_LEMMAS,
+  EXCLUDED_WORD_PATTERN,
+  EXEMPT_NAMES,
+  UNSUGGESTED_LEMMAS,
+} from './tables/exclusions';
 
 const excludedLemmas = new Set(EXCLUDED_LEMMAS);
 const unsuggestedLemmas = new Set([
@@ -14,9 +19,12 @@ function getKeys({ word, lemma }: StoredEntry): string[] {
 
 /** Returns true if `entry` is a slur or an obscenity, or an inflection of one. */
 export function isExcluded(entry: StoredEntry): boolean {
+  if (EXEMPT_NAMES.includes(entry.word)) return false;
   return getKeys(entry).some((key) => excludedLemmas.has(key) || EXCLUDED_WORD_PATTERN.test(key));
 }
 
 export function isSuggestible(entry: StoredEntry): boolean {
-  return !getKeys(entry).some((key) => unsuggestedLemmas.has(key));
+  return (
+    !EXEMPT_NAMES.includes(entry.word) && !getKeys(entry).some((key) => unsuggestedLemmas.has(key))
+  );
 }

@@ -19,7 +19,7 @@ interface PathNode {
 function getUnitPhonemes(matched: string[], { replacement }: Correspondence): Phonemes {
   const phonemes = matched.join(' ');
   const stress = /\d/.exec(phonemes)?.[0] ?? '0';
-  return replacement?.replace(/[AEIOU]\w/, `$&${stress}`) ?? phonemes;
+  return replacement?.replace(/[AEIOU][A-Z]\b/, `$&${stress}`) ?? phonemes;
 }
 
 function traceAlignment(lastNode: PathNode, symbols: string[]): AlignedUnit[] {

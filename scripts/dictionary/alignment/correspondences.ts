@@ -9,7 +9,7 @@ import {
 export interface Correspondence {
   /** The phonemes to match; a vowel without a stress digit matches any stress. */
   symbols: string[];
-  /** The phonemes, without stress, that replace the matched ones. */
+  /** The phonemes that replace the matched ones; a vowel without a digit keeps its stress. */
   replacement?: string;
   cost: number;
 }
@@ -36,7 +36,7 @@ const VOWEL_PHONEMES = 'AA AE AH AO AW AY EH EY IH IY OW UH UW'.split(' ');
 const VOWEL_LETTERS = [...'aeiouy'];
 const WEAK_VOWEL_GRAPHEMES = [
   ...VOWEL_LETTERS,
-  ...'ah ai au ea ei eo ia ie io oi ou ui'.split(' '),
+  ...'ah ai au ea ei eo (?<!l)ia ia(?=m) ie io (?<=x)iou oi ou ui'.split(' '),
 ];
 
 function createRule(source: string, correspondences: Correspondence[]): GraphemeRule {

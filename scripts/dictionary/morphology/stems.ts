@@ -20,6 +20,7 @@ export function findStems(word: string, suffix: string): StemMatch[] {
   const boundary = word.length - suffix.length;
   if (!word.endsWith(suffix) || boundary < 2) return [];
   const base = word.slice(0, boundary);
+  if (suffix === 's' && /([sxz]|sh)$/.test(base)) return [];
   const startsWithVowel = /^[aeiouy]/.test(suffix);
 
   const stems: string[] = [];
@@ -31,7 +32,7 @@ export function findStems(word: string, suffix: string): StemMatch[] {
   // The e of a stem is sounded as part of the ending: ros|es, not rose|s.
   const suffixOffset = suffix === 's' && base.endsWith('e') ? boundary - 1 : boundary;
   const matches = stems.map((stem) => ({ stem, boundary: suffixOffset }));
-  if (startsWithVowel && /([^aeiou])\1$/.test(base)) {
+  if (startsWithVowel && (suffix === 'es' ? /([sz])\1$/ : /([^aeiou])\1$/).test(base)) {
     matches.push({ stem: base.slice(0, -1), boundary: boundary - 1 });
   }
   return matches.filter(({ stem }) => stem !== word);

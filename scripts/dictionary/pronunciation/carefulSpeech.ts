@@ -1,4 +1,4 @@
-import { hasVowelSound, joinGraphemes } from '../../../src/lib/dictionary/packedEntry';
+import { hasVowelSound, joinGraphemes } from '../../../src/lib/dictionary/soundUnits';
 import type { AlignedUnit } from '../alignment/alignWord';
 import type { Phonemes } from '../phonemes';
 import type { PositionedUnit, WordStructure } from '../syllables/prepareUnits';
@@ -14,10 +14,11 @@ export function restoreDroppedVowels(units: AlignedUnit[], boundaries: number[])
     const endOffset = joinGraphemes(units.slice(0, index + 1)).length;
     const isDropped =
       !hasVowelSound(previous) &&
-      (grapheme === 'e' ? /^R$/ : /^[LRN]$/).test(next?.phoneme) &&
+      (grapheme === 'e' ? /^R$/ : /^[LR]$/).test(next?.phoneme) &&
       afterNext &&
       hasVowelSound(afterNext) &&
       !boundaries.includes(endOffset);
+    if (grapheme === 'i' && next?.grapheme === 'a') return 'IY0';
     return isDropped ? '@' : '';
   });
   return sounds.filter(Boolean).join(' ').replace(/@ R/g, 'ER0').replace(/@/g, 'AH0');
@@ -31,7 +32,8 @@ function getCarefulVowel(
 ): Phonemes {
   if (/^[iy]$/.test(unit.grapheme)) return 'IH0';
   if (unit.grapheme === 'a')
-    return /^ag(e|ing)/.test(word.slice(unit.offset)) && unit.offset > 0 ? 'IH0' : unit.phoneme;
+    return /^ag(e|ing)/.test(word.slice(unit.offset)) && unit.offset > 0 ? 'IH0' : 'AH0';
+  if (unit.grapheme === 'o') return 'AH0';
   if (unit.grapheme !== 'e') return unit.phoneme;
 
   const { offset } = syllable[0];
@@ -42,7 +44,7 @@ function getCarefulVowel(
   if (startsPart && OPEN_PREFIX.test(text)) return 'IY0';
   if (unit.offset === 0 || (startsPart && /^e[mnx]$/.test(text) && offset + text.length < partEnd))
     return 'EH0';
-  return unit === syllable.at(-1) ? 'AH0' : unit.phoneme;
+  return unit === syllable.at(-1) || /^e[lmn]/.test(word.slice(unit.offset)) ? 'AH0' : unit.phoneme;
 }
 
 /** Gives each weak vowel of `syllable` the sound that fits its spelling: "ree" in re|plied. */
@@ -50,9 +52,11 @@ export function restoreWeakVowels(
   syllable: PositionedUnit[],
   structure: WordStructure,
 ): PositionedUnit[] {
-  return syllable.map((unit) =>
-    WEAK_VOWEL.test(unit.phoneme)
+  const isForPrefix = syllable[0].offset === 0 && joinGraphemes(syllable) === 'for';
+  return syllable.map((unit) => {
+    if (isForPrefix && unit.phoneme === 'ER0') return { ...unit, phoneme: 'AO0 R' };
+    return WEAK_VOWEL.test(unit.phoneme)
       ? { ...unit, phoneme: getCarefulVowel(unit, syllable, structure) }
-      : unit,
-  );
+      : unit;
+  });
 }

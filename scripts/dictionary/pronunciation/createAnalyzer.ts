@@ -1,81 +1,62 @@
 import { alignWord } from '../alignment/alignWord';
-import { findSegmentations, type Segmentation } from '../morphology/segmentations';
-import { countVowels, getComparisonKey, type Phonemes } from '../phonemes';
+import { findSegmentations } from '../morphology/segmentations';
+import type { Phonemes } from '../phonemes';
 import { VOCABULARY } from '../sources/vocabulary';
 import { BRITISH_SPELLINGS, REDUCED_COMPOUND_HEADS } from '../tables/affixes';
-import { getTablePronunciations } from './attestedPronunciations';
-
-/** One pronunciation of a word, with the word parts that account for it. */
-export interface Analysis {
-  phonemes: Phonemes;
-  /** Offsets at which a word part that has a vowel sound starts. */
-  boundaries: number[];
-  segmentation?: Segmentation;
-}
-
-export interface PronunciationSources {
-  getAttestedPronunciations(word: string): Phonemes[];
-  getEnginePronunciation(word: string): Phonemes | undefined;
-}
+import {
+  attachWordParts,
+  composeAnalysis,
+  findMatchingComposition,
+  reconcileAnalyses,
+  type Analysis,
+} from './analysis';
+import { getCmudictPronunciations, getTablePronunciations } from './attestedPronunciations';
 
 export interface Analyzer {
   /** Returns the analyses of the lower-case `word`, the default first; empty without evidence. */
   analyzeWord(word: string): Analysis[];
-  /** Returns what `word` would be given from its parts if no source pronounced it. */
-  predictFromParts(word: string): Analysis | undefined;
+  /** Returns every pronunciation that some division of `word` into parts would give. */
+  listCompositions(word: string): Analysis[];
 }
 
-function composeAnalysis(segmentation: Segmentation, parts: Analysis[]): Analysis {
-  const { kind, words, boundary } = segmentation;
-  const phonemes = segmentation.composePhonemes(parts.map((part) => part.phonemes));
-  const [first, second] = kind === 'prefix' ? [undefined, ...parts] : parts;
-  // An ending that adds no syllable (jumped, gently) is not a place to split.
-  const addsSyllable = countVowels(phonemes) > countVowels(first?.phonemes ?? '');
-  const boundaries = [
-    ...(first?.boundaries ?? []),
-    ...(addsSyllable && !(second === undefined && /[^aeiou]re$/.test(words[0])) ? [boundary] : []),
-    ...(second?.boundaries.map((offset) => offset + boundary) ?? []),
-  ];
-  return { phonemes, boundaries, segmentation };
+/** Returns the composition that may stand in for a missing pronunciation. */
+export function findProductiveComposition(compositions: Analysis[]): Analysis | undefined {
+  return compositions.find(({ segmentation }) => segmentation?.isProductive);
 }
 
-/** Returns the word parts of `phonemes`, an attested pronunciation, among `compositions`. */
-function matchComposition(phonemes: Phonemes, compositions: Analysis[]): Analysis | undefined {
-  const key = getComparisonKey(phonemes);
-  return compositions.find((composition) => getComparisonKey(composition.phonemes) === key);
-}
-
-/** Returns true if the word should take its stem's sounds, so that a word family is consistent. */
-function followsStem({ segmentation }: Analysis): boolean {
-  return (
-    segmentation?.kind === 'inflection' ||
-    (segmentation?.kind === 'suffix' && segmentation.isProductive)
-  );
-}
-
-export function createAnalyzer(sources: PronunciationSources): Analyzer {
+/**
+ * Creates an analyzer that takes the first of these with an answer: this project's tables, the
+ * American spelling, CMUdict, the word's parts, and `getEnginePronunciation`.
+ */
+export function createAnalyzer(
+  getEnginePronunciation: (word: string) => Phonemes | undefined,
+): Analyzer {
   const analysesByWord = new Map<string, Analysis[]>();
 
-  function analyzeHead(word: string): Analysis[] {
+  function analyzeCompoundHead(word: string): Analysis[] {
     const phonemes = REDUCED_COMPOUND_HEADS.get(word);
     return [...(phonemes ? [{ phonemes, boundaries: [] }] : []), ...analyzeWord(word)];
   }
 
   function listCompositions(word: string): Analysis[] {
-    return findSegmentations(word).flatMap((segmentation) => {
+    const compositions = findSegmentations(word).flatMap((segmentation) => {
       const [firstWord, secondWord] = segmentation.words;
-      return analyzeWord(firstWord).flatMap((first) =>
-        secondWord
-          ? analyzeHead(secondWord).map((second) => composeAnalysis(segmentation, [first, second]))
-          : composeAnalysis(segmentation, [first]),
-      );
+      // A plural has its singular's default sounds; a verb form may have others (conduct, conducted).
+      const hasOneReading =
+        word.endsWith('s') &&
+        segmentation.kind === 'inflection' &&
+        getTablePronunciations(firstWord).length < 2;
+      return analyzeWord(firstWord)
+        .slice(0, hasOneReading ? 1 : undefined)
+        .flatMap((first) =>
+          secondWord
+            ? analyzeCompoundHead(secondWord).map((second) =>
+                composeAnalysis(segmentation, [first, second]),
+              )
+            : composeAnalysis(segmentation, [first]),
+        );
     });
-  }
-
-  function predictFromParts(word: string): Analysis | undefined {
-    return listCompositions(word).find(
-      ({ segmentation, phonemes }) => segmentation?.isProductive && alignWord(word, phonemes),
-    );
+    return compositions.filter(({ phonemes }) => alignWord(word, phonemes));
   }
 
   function findAmericanPronunciations(word: string): Phonemes[] {
@@ -88,36 +69,20 @@ export function createAnalyzer(sources: PronunciationSources): Analyzer {
 
   function computeAnalyses(word: string): Analysis[] {
     const compositions = listCompositions(word);
-    const addParts = (phonemes: Phonemes): Analysis => ({
-      boundaries: [],
-      ...matchComposition(phonemes, compositions),
-      phonemes,
-    });
-
     const tablePronunciations = getTablePronunciations(word);
-    if (tablePronunciations.length > 0) return tablePronunciations.map(addParts);
-
-    const attested = [
-      ...findAmericanPronunciations(word),
-      ...sources.getAttestedPronunciations(word),
-    ];
-    if (attested.length > 0) {
-      const keys = attested.map(getComparisonKey);
-      const familyAnalyses = compositions.filter(
-        (composition) =>
-          followsStem(composition) && keys.includes(getComparisonKey(composition.phonemes)),
-      );
-      return [
-        ...familyAnalyses,
-        ...attested.map(addParts).filter((analysis) => !followsStem(analysis)),
-      ];
+    if (tablePronunciations.length > 0) {
+      return tablePronunciations.map((phonemes) => attachWordParts(phonemes, compositions));
     }
 
-    const prediction = predictFromParts(word);
-    if (prediction && followsStem(prediction)) return [prediction];
-    const enginePhonemes = sources.getEnginePronunciation(word);
-    if (enginePhonemes) return [addParts(enginePhonemes)];
-    return prediction ? [prediction] : [];
+    const attested = [...findAmericanPronunciations(word), ...getCmudictPronunciations(word)];
+    if (attested.length > 0) return reconcileAnalyses(word, attested, compositions);
+
+    const composition = findProductiveComposition(compositions);
+    if (composition) return [composition];
+
+    const phonemes = getEnginePronunciation(word);
+    if (!phonemes) return [];
+    return [findMatchingComposition(phonemes, compositions) ?? { phonemes, boundaries: [] }];
   }
 
   function analyzeWord(word: string): Analysis[] {
@@ -131,5 +96,5 @@ export function createAnalyzer(sources: PronunciationSources): Analyzer {
     return analyses;
   }
 
-  return { analyzeWord, predictFromParts };
+  return { analyzeWord, listCompositions };
 }

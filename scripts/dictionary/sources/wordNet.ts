@@ -50,18 +50,19 @@ const usageCountsByWord = readUsageCounts();
 const derivationLinks = readDerivationLinks();
 
 /** WordNet's irregular forms, each with its root. */
-export const IRREGULAR_FORMS = (['verb', 'noun', 'adjective'] as const).map((partOfSpeech) => ({
-  partOfSpeech,
-  rootByForm: loadExceptions(partOfSpeech),
-}));
+export const IRREGULAR_FORMS = (['verb', 'noun', 'adjective'] as const).map(loadExceptions);
 
 /** Returns, for each part of speech that `word` is a headword of, its count in a tagged corpus. */
 export function getUsageCounts(word: string): UsageCounts {
   return usageCountsByWord.get(word) ?? {};
 }
 
-export function hasPartOfSpeech(word: string, partOfSpeech: PartOfSpeech): boolean {
-  return partOfSpeech in getUsageCounts(word);
+export function isWordNetHeadword(word: string): boolean {
+  return usageCountsByWord.has(word);
+}
+
+export function hasPartOfSpeech(word: string, ...partsOfSpeech: PartOfSpeech[]): boolean {
+  return partsOfSpeech.some((partOfSpeech) => partOfSpeech in getUsageCounts(word));
 }
 
 /** Returns true if WordNet derives `word` from `stem`: farmer from farm, but not corner from corn. */

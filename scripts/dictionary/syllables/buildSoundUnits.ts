@@ -1,10 +1,10 @@
-import { hasVowelSound } from '../../../src/lib/dictionary/packedEntry';
+import { hasVowelSound } from '../../../src/lib/dictionary/soundUnits';
 import type { SoundUnit } from '../../../src/lib/dictionary/types';
 import { alignWord } from '../alignment/alignWord';
 import { UNIT_COSTS } from '../alignment/correspondences';
 import { stripStress } from '../phonemes';
 import { restoreDroppedVowels, restoreWeakVowels } from '../pronunciation/carefulSpeech';
-import type { Analysis } from '../pronunciation/createAnalyzer';
+import type { Analysis } from '../pronunciation/analysis';
 import { getHyphenationPoints } from './hyphenation';
 import { prepareUnits, type PositionedUnit } from './prepareUnits';
 import { splitSyllables } from './splitSyllables';

@@ -1,5 +1,6 @@
-import { hasVowelSound } from '../../../src/lib/dictionary/packedEntry';
+import { hasVowelSound } from '../../../src/lib/dictionary/soundUnits';
 import type { AlignedUnit } from '../alignment/alignWord';
+import { isWord } from '../sources/vocabulary';
 
 /** A unit with the facts about its position that the syllable rules use. */
 export interface PositionedUnit extends AlignedUnit {
@@ -13,6 +14,9 @@ export interface WordStructure {
   boundaries: number[];
   hyphenationPoints: number[];
 }
+
+/** Pairs whose two letters do not have the same sound: ex|cept, piz|za. */
+const UNEQUAL_HALVES: Record<string, [string, string]> = { 'K S': ['K S', 'S'], 'T S': ['T', 'S'] };
 
 /** Returns what replaces `units[index]`, or undefined to leave it. */
 type UnitRule = (
@@ -43,25 +47,27 @@ function startsWithVowel(unit: PositionedUnit | undefined): boolean {
   return /^[AEIOU]/.test(unit?.phoneme ?? '');
 }
 
-/** An r between two vowels starts the next syllable in a|round and sto|ry, but not in cam|er|a. */
-const splitVowelBeforeR: UnitRule = (units, index, { boundaries, hyphenationPoints }) => {
+/** An r between two vowels starts the next syllable in a|round and he|ro, but not in stor|y. */
+const splitVowelBeforeR: UnitRule = (units, index, { word, boundaries, hyphenationPoints }) => {
   const [unit, next] = units.slice(index);
   if (!/^[aeiouy]+r$/.test(unit.grapheme) || !startsWithVowel(next)) return undefined;
   const rOffset = next.offset - 1;
   const vowel = unit.phoneme.replace(/ER0$/, 'AH0').replace(/ R$/, '');
-  if (/ER|AW/.test(vowel) || boundaries.includes(next.offset)) return undefined;
+  if (!/AH|IH|UH/.test(vowel) || boundaries.includes(next.offset)) return undefined;
 
   const isWeak = vowel.endsWith('0');
   const isPretonic =
     isWeak && /[12]/.test(next.phoneme) && !units.slice(0, index).some(hasVowelSound);
+  const endsWord = isWeak && isWord(word.slice(0, next.offset), 35);
+  const isOpenByDefault =
+    !hyphenationPoints.includes(next.offset) &&
+    (isWeak ? /^[aiouy]r$/ : /^[eu]r$/).test(unit.grapheme);
   const startsSyllable =
     boundaries.includes(rOffset) ||
     isPretonic ||
-    hyphenationPoints.includes(rOffset) ||
-    (!hyphenationPoints.includes(next.offset) &&
-      (isWeak ? !/^(er|our)$/.test(unit.grapheme) : /AO|UH|IH/.test(vowel)));
+    (!endsWord && (hyphenationPoints.includes(rOffset) || isOpenByDefault));
   return startsSyllable
-    ? splitUnit(unit, rOffset - unit.offset, [vowel.replace('IH', 'IY'), 'R'])
+    ? splitUnit(unit, rOffset - unit.offset, [vowel.replace('IH', 'IY').replace('UH', 'UW'), 'R'])
     : undefined;
 };
 
@@ -88,13 +94,14 @@ const splitDoubledConsonant: UnitRule = (units, index, { boundaries }) => {
   const isDoubled =
     /^([^aeiou])\1|^cqu|^xc/.test(unit.grapheme) ||
     (unit.grapheme === 'sc' && /(AE|AH|AA|EH|IH)[12]/.test(previous?.phoneme));
-  if (!isDoubled || !previous || !hasVowelSound(previous) || !nextVowel) return undefined;
+  const followsVowel = previous !== undefined && hasVowelSound(previous);
+  if (!isDoubled || !nextVowel || !(followsVowel || boundaries.includes(unit.offset + 1)))
+    return undefined;
   const isSplitElsewhere = boundaries.some(
     (offset) => offset >= unit.offset && offset <= nextVowel.offset && offset !== unit.offset + 1,
   );
   if (isSplitElsewhere) return undefined;
-  const phonemes: [string, string] =
-    unit.grapheme === 'xc' ? ['K S', 'S'] : [unit.phoneme.split(' ')[0], unit.phoneme];
+  const phonemes = UNEQUAL_HALVES[unit.phoneme] ?? [unit.phoneme.split(' ')[0], unit.phoneme];
   return splitUnit(unit, 1, phonemes, true);
 };
 

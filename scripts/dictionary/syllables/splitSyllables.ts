@@ -1,4 +1,4 @@
-import { hasVowelSound, joinGraphemes } from '../../../src/lib/dictionary/packedEntry';
+import { hasVowelSound, joinGraphemes, listPhonemes } from '../../../src/lib/dictionary/soundUnits';
 import type { PositionedUnit, WordStructure } from './prepareUnits';
 
 /** One way to share the consonants between two vowel units. */
@@ -12,11 +12,11 @@ interface Split {
 }
 
 const LEGAL_ONSET = /^((?!NG)\w*|[PBKGF] [LR]|(T|D|TH|SH) R|[KGST] W|S [PTK]( R)?|S P L|S K W)$/;
-const STRESSED_SHORT_VOWEL = /^(AE|EH|IH|AH|UH)[12]$/;
+const STRESSED_SHORT_VOWEL = /^((AE|EH)\d|(IH|AH|UH)[12])$/;
 const LONG_VOWEL = /(EY|IY|AY|OW|UW)\d$/;
 
 function joinSounds(units: PositionedUnit[]): string {
-  return units.flatMap((unit) => unit.phoneme || []).join(' ');
+  return listPhonemes(units).join(' ');
 }
 
 function hasIllegalOnset({ onset, rightVowel }: Split): boolean {
@@ -28,7 +28,9 @@ function hasIllegalOnset({ onset, rightVowel }: Split): boolean {
     onset.some(
       ({ grapheme, phoneme }) =>
         /^(ck|x|tch|dge?|mb)$/.test(grapheme) ||
-        (phoneme === '' && !/[htwu]$/.test(grapheme)) ||
+        (phoneme === '' &&
+          !/[chtwu]$/.test(grapheme) &&
+          !(grapheme === "'" && onset.length === 1)) ||
         (grapheme === 'gh' && phoneme !== 'G'),
     ) ||
     (onset.length > 0 && /^(tion|sion|cian|ture|n|m)$/.test(rightVowel.grapheme)) ||
@@ -48,8 +50,7 @@ function keepsLongVowelOpen(
   return (
     coda.length === 0 &&
     onset.length === 1 &&
-    onset[0].grapheme !== 'gn' &&
-    !/^(ll|ss|mb)$/.test(onset[0].grapheme) &&
+    !/^(r|gn|ll|ss|mb)$/.test(onset[0].grapheme) &&
     boundaries.includes(rightVowel.offset) &&
     /^(a EY|e IY|[iy] AY|o OW|u (Y )?UW)\d$/.test(`${leftVowel.grapheme} ${leftVowel.phoneme}`)
   );
@@ -63,28 +64,25 @@ const SPLIT_PREFERENCES: ((split: Split, structure: WordStructure) => boolean)[]
   (split) => !hasIllegalOnset(split),
   // Consonant-le: ta|ble, cas|tle.
   ({ onset, rightVowel }) => rightVowel.grapheme === 'le' && onset.length === 1,
-  // These spell their sound only with the vowel that follows: spe|cial, re|gion.
-  ({ onset }) => /^(s?[cstg]i)$/.test(joinGraphemes(onset)),
-  // An r that was separated from the vowel before it: sto|ry.
-  ({ onset, leftVowel }) =>
-    joinGraphemes(onset) === 'r' &&
-    /(AO|UH)\d$/.test(leftVowel.phoneme) &&
-    onset[0].offset === leftVowel.offset + leftVowel.grapheme.length,
+  // These spell their sound only with the vowel that follows: spe|cial, li|quid.
+  ({ onset }) => /^(s?[cstg]i|s?qu)$/.test(joinGraphemes(onset)),
   // A stressed short vowel needs a closed syllable: rob|in.
-  (split) => hasShortVowel(split) && joinSounds(split.coda) !== '',
+  (split, { hyphenationPoints }) =>
+    hasShortVowel(split) &&
+    split.coda.some((unit) => unit.phoneme !== '' || hyphenationPoints.includes(split.offset)),
   // A long vowel spelled with one letter needs an open one: ti|ger.
   ({ leftVowel, coda }) =>
     leftVowel.grapheme.length === 1 &&
     LONG_VOWEL.test(leftVowel.phoneme) &&
     joinSounds(coda) === '',
   ({ offset }, { hyphenationPoints }) => hyphenationPoints.includes(offset),
-  // A stressed syllable keeps the s of a cluster: mas|ter, but mon|ster.
-  ({ coda, onset, leftVowel }) =>
+  // A vowel keeps the s of a cluster, unless it ends a prefix: maj|es|ty, but re|spond.
+  ({ coda, onset, leftVowel, rightVowel }) =>
     !(
       coda.length === 0 &&
       onset.length > 1 &&
       onset[0].grapheme === 's' &&
-      (leftVowel.offset === 0 || leftVowel.grapheme === 'i')
+      (leftVowel.offset === 0 || leftVowel.grapheme === 'i' || rightVowel.phoneme.endsWith('0'))
     ),
 ];
 

@@ -10,20 +10,15 @@ export const ADDITIONAL_WORDS = splitWords(`
   y'all you'd you'll you're you've
 
   admin adios ahold amuck archeological archeology auld bam bangers bot bots bowwow cabbie caddy
-  cheerleading cometh crawfish curiouser dishwashing doggie donuts doo droid droids dum dwarves
+  cheerleading co cometh crawfish curiouser dishwashing doggie donuts doo droid droids dum dwarves
   etcetera gangly girlie goodie grandad grandads hee hon hotdog hotdogs hotline houseguest
   hoverboard intro jalapeno jello kiddy offline onwards op pinata pinatas plink pre pushup pushups
   raccoons rainforest rainforests shorn snuck starship starships teensy tock unbox wipeout zeroes
 
-  bathtime birdbath birdcage birdsong blueberries busily cartwheeling clip dinnertime dragonflies
-  fairytale fairytales firetruck firetrucks handprint handprints hatchling hatchlings icecream
+  bathtime birdbath birdcage birdsong cartwheeling dinnertime
+  fairytale fairytales firetruck firetrucks handprint handprints hatchling hatchlings
   lunchbox lunchboxes moonbeam naptime pawprint pawprints playdate playdates playdough pussycat
-  rockpool rockpools sandcastle sandcastles schoolbag schoolbags schoolbus seahorse seahorses
+  rockpool rockpools sandcastle sandcastles schoolbag schoolbags seahorse seahorses
   sleepover sleepovers snacktime snuggly spiderweb spiderwebs storytime superpowers treehouse
   treehouses waterhole waterholes
-`);
-
-/** Initialisms that children's books use. Each letter is a syllable and is voiced by its name. */
-export const INITIALISMS = splitWords(`
-  ABC ATM BBC BMX CD CPR DIY DJ DNA DVD FBI GPS HQ IQ OK PC PE SOS SUV TV UFO UK USA USB VIP
 `);

@@ -2,11 +2,13 @@ import type { Phonemes } from '../phonemes';
 import { splitRows, splitWords } from './parseTable';
 
 /** Suffixes that leave the sounds of their stem unchanged, so a word can be built from them. */
-export const NEUTRAL_SUFFIXES: [suffix: string, phonemes: Phonemes][] = splitRows(`
+export const NEUTRAL_SUFFIXES = new Map(
+  splitRows(`
   able AH0 B AH0 L, ably AH0 B L IY0, dom D AH0 M, er ER0, ful F AH0 L, hood HH UH2 D, ish IH0 SH
   less L AH0 S, like L AY2 K, ly L IY0, ment M AH0 N T, ness N AH0 S, ship SH IH2 P, some S AH0 M
   ward W ER0 D, wise W AY2 Z, y IY0, n't AH0 N T
-`);
+`),
+);
 
 /** Suffixes that mark a boundary in a word whose pronunciation is already known. */
 export const BOUNDARY_SUFFIXES: [suffix: string, phonemes: Phonemes][] = splitRows(`
@@ -25,14 +27,28 @@ export const PREFIXES: [prefix: string, phonemes: Phonemes][] = splitRows(`
 `);
 
 /** Prefixes that too often change the stress, or only look like a prefix, to build a word from. */
-export const BOUNDARY_PREFIXES = new Set(splitWords('a bi co de em en im in trans tri'));
+export const BOUNDARY_PREFIXES = new Set(splitWords('a be bi co de em en im in trans tri'));
 
-/** The only two-letter words that may be a part of a compound. */
-export const SHORT_COMPOUND_PARTS = new Set(splitWords('by in no on ox up'));
+/** The only two-letter words that may start a compound. */
+export const SHORT_COMPOUND_MODIFIERS = new Set(splitWords('by in it my no on ox up'));
+
+/** The only short words that start with a vowel and may end a compound; not err|and, vamp|ire. */
+export const SHORT_COMPOUND_HEADS = new Set(
+  splitWords('age air all arm egg end eye off oil on one out up use'),
+);
 
 /** Final parts of compounds that lose their full vowel: postman, strawberry. */
 export const REDUCED_COMPOUND_HEADS = new Map(
-  splitRows('land L AH0 N D, man M AH0 N, men M AH0 N, body B AH0 D IY0'),
+  splitRows('land L AH0 N D, man M AH0 N, men M AH0 N'),
+);
+
+/** Words that have the spelling and the sounds of two parts, but are not made of them. */
+export const UNDIVIDED_WORDS = new Set(
+  splitWords(`
+  antagonise antagonize antelope bootstrap cartridge castrate catsup computerise cooper counter
+  forty idealist impend implicit implore impunity injury partridge portend portray template
+  thermostat vigilante
+`),
 );
 
 /** British spellings, each with the American spelling that has the same sounds. */

@@ -1,5 +1,6 @@
 import { getPluralSound } from './endingSounds';
-import { hasVowelSound, joinGraphemes, type StoredEntry } from './packedEntry';
+import type { StoredEntry } from './packedEntry';
+import { hasVowelSound, joinGraphemes, listPhonemes } from './soundUnits';
 import type { SoundUnit } from './types';
 
 function createUnit(grapheme: string, phoneme = ''): SoundUnit {
@@ -16,7 +17,7 @@ function getSpelling(units: SoundUnit[][]): Pick<StoredEntry, 'word' | 'syllable
 
 /** Returns `stem` with 's added. After a sibilant the ending is a syllable of its own: fox|'s. */
 export function createPossessiveEntry(stem: StoredEntry): StoredEntry {
-  const phonemes = stem.units.flat().flatMap((unit) => unit.phoneme.match(/\w+/g) ?? []);
+  const phonemes = listPhonemes(stem.units.flat());
   const ending = [createUnit("'"), createUnit('s', getPluralSound(phonemes[phonemes.length - 1]))];
   const units = ending.some(hasVowelSound)
     ? [...stem.units, ending]

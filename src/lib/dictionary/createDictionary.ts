@@ -4,6 +4,7 @@ import { normalizeWord } from './normalizeWord';
 import type { StoredEntry } from './packedEntry';
 import { resolveEntries } from './resolveEntries';
 import { searchShard } from './searchShard';
+import { listPhonemes } from './soundUnits';
 import { createSuggester, type Suggester } from './suggestions';
 import type { Dictionary, DictionaryEntry } from './types';
 
@@ -16,9 +17,7 @@ function isSearchable(key: string): boolean {
 
 async function addSpeechTexts(entry: StoredEntry): Promise<DictionaryEntry> {
   const syllableSpeechTexts = await Promise.all(
-    entry.units.map((units) =>
-      getSpeechText(units.flatMap((unit) => unit.phoneme.match(/\w+/g) ?? [])),
-    ),
+    entry.units.map((units) => getSpeechText(listPhonemes(units))),
   );
   return { ...entry, syllableSpeechTexts };
 }

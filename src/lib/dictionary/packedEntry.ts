@@ -6,6 +6,7 @@
  * phoneme codes joined by `+` (`_` if silent, `^` for the e of a split digraph), then `!` if it is
  * irregular.
  */
+import { hasVowelSound, joinGraphemes } from './soundUnits';
 import type { DictionaryEntry, SoundUnit } from './types';
 
 /** An entry before its speech texts are looked up. */
@@ -33,12 +34,7 @@ const PHONEME_BY_CODE = Object.fromEntries(
 );
 
 /** Capitalized words that are not names: I and its contractions, titles and initialisms. */
-const CAPITALIZED_COMMON_WORD = /^(I('\w+)?|Mrs?|Ms|Dr|[A-Z]{2,}s?)$/;
-
-/** Returns true if `phoneme`, one or more ARPAbet symbols, includes a vowel. */
-export function hasVowelSound({ phoneme }: Pick<SoundUnit, 'phoneme'>): boolean {
-  return /[AEIOU]/.test(phoneme);
-}
+const CAPITALIZED_COMMON_WORD = /^(I('\w+)?|Mrs?|Ms|Dr|[A-Z]{2}\w*)$/;
 
 function packUnit({ grapheme, phoneme, linkedUnitIndex, isIrregular }: SoundUnit): string {
   const silentCode = linkedUnitIndex === undefined ? SILENT_CODE : LINKED_CODE;
@@ -73,10 +69,6 @@ function unpackSyllable(packedSyllable: string, letters: string): SoundUnit[] {
     offset += grapheme.length;
   }
   return units;
-}
-
-export function joinGraphemes(units: readonly Pick<SoundUnit, 'grapheme'>[]): string {
-  return units.map((unit) => unit.grapheme).join('');
 }
 
 export function unpackEntry(packedEntry: string): StoredEntry {

@@ -16,7 +16,19 @@ const CONFUSION_GROUPS = [
   // Shapes that text recognition confuses.
   ...['rn m', 'cl d', 'vv w', 'li h', 'i l 1', 'c e', 'h b', 'h n', 'm n', 'u v', 'o 0', 's 5'],
   // Spellings of one sound.
-  ...['c k ck', 'c s', 's z', 'f ph gh', 'f th', 'g j', 'j ge dge', 'w wh', 'r wr', 'n kn', 'k ch'],
+  ...[
+    'c k ck',
+    'c s',
+    's z se',
+    'f ph gh',
+    'f th',
+    'g j',
+    'j ge dge',
+    'w wh',
+    'r wr',
+    'n kn',
+    'k ch',
+  ],
   ...['ch tch', 'x ks cks', 'kw qu', 't ed', 'd ed', 'id ed', 'shun shon tion', 'cher ture'],
   ...['a e i o u', 'i y', 'y ee ey ie', 'e ee ea ie', 'a ai ay', 'e ai', 'o oa ow', 'ou ow'],
   ...['u oo ew ue ou', 'o u au aw', 'er ir ur or ar', 'ite ight', 'l le el ul al'],

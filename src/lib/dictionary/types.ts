@@ -13,7 +13,7 @@ export interface SoundUnit {
 
 /** One pronunciation of one surface form. */
 export interface DictionaryEntry {
-  /** Lower case, or capitalised when `isName` is true. */
+  /** Lower case, except for names, "I", titles and initialisms. */
   word: string;
   lemma: string;
   /** Concatenate to `word`. */

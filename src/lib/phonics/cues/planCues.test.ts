@@ -48,7 +48,7 @@ describe('the sounds step', () => {
     ['synthetic', 'little', 'l=L, i=IH, tt=T, le=AH L'],
     ['synthetic', 'mission', 'm=M, i=IH, ssion=SH AH N'],
     ['synthetic', 'hurry', 'h=HH, urr=ER, y=IY'],
-    ['synthetic', 'excel', 'e=IH, xc=K S, e=EH, l=L'],
+    ['synthetic', 'excel', 'e=EH, xc=K S, e=EH, l=L'],
     ['synthetic', 'success', 's=S, u=AH, c=K, c=S, e=EH, ss=S'],
     ['analytic', 'night', 'n=N, ight=AY T, night=N AY T'],
     ['analytic', 'splash', 'spl=S P L, ash=AE SH, splash=S P L AE SH'],

@@ -1,0 +1,115 @@
+import { describe, expect, test } from 'vitest';
+
+import { describeEntry } from '../../../bench/dictionary/describeEntry';
+import { splitRows, splitWords } from '../../../scripts/dictionary/tables/parseTable';
+import { createDictionary } from './createDictionary';
+
+const dictionary = createDictionary();
+
+async function describeWord(word) {
+  const [entry] = await dictionary.findEntries(word);
+  return describeEntry(entry);
+}
+
+describe('syllables', () => {
+  test.each([
+    ['a doubled consonant', 'rab|bit hop|ping hur|ry mis|sion call|ing grand|daugh|ter'],
+    ['a long vowel', 'ti|ger ho|ping ha|ted ri|ding e|ven he|ro'],
+    ['a short vowel', 'rob|in rec|i|pe col|our pick|le'],
+    ['consonant-le', 'ta|ble cas|tle mus|cle'],
+    ['two vowel sounds together', 'li|on cre|ate sci|ence qui|et'],
+    ['word parts', 'mis|hap hot|house wart|hog sing|er want|ed but|ter|flies it|self lip|stick'],
+    ['false word parts', 'cor|ner ar|my num|ber sil|ly for|ty er|rand vam|pire muf|fin'],
+    ['r between vowels', 'a|round stor|y cam|er|a mem|o|ry ar|rive'],
+    ['silent letters', 'is|land shep|herd lis|ten eve|ning busi|ness colo|nel cup|board'],
+    ['careful speech', 'beau|ti|ful|ly ev|er|y choc|o|late ba|si|cal|ly fire hour'],
+    ['contractions', "did|n't don't could|'ve o'|clock"],
+  ])('are split correctly with %s', async (_, table) => {
+    for (const syllables of splitWords(table)) {
+      expect(await describeWord(syllables.replaceAll('|', ''))).toMatchObject({ syllables });
+    }
+  });
+});
+
+describe('units', () => {
+  test.each([
+    ['consonant phonograms', 'kn.igh.t b.r.i.dge qu.ee.n l.e.ng.th w.i.tch l.a.mb'],
+    ['vowel phonograms', 'f.l.ow.er c.or.n.er l.au.gh ch.air eye c.r.ie.d'],
+    ['split digraphs', 'c.a_e.k s.u.n.sh.i_e.n h.o_e.m.l.e.ss f.i_e.r h.a.v.e'],
+    ['endings', 't.a.b.le n.a.tion p.i.c.ture j.u.m.p.ed p.l.ay.ed w.a.n.t.ed'],
+    ['letters that only look like a digraph', 'm.i.s.h.a.p f.i.n.g.er d.a.n.g.er u.p.h.i.ll'],
+  ])('follow the taught %s', async (_, table) => {
+    for (const graphemes of splitWords(table)) {
+      const word = graphemes.replace(/_e\.(\w+)/, '$1e').replaceAll('.', '');
+      expect(await describeWord(word)).toMatchObject({ graphemes });
+    }
+  });
+
+  test.each([
+    ['said', ['ai']],
+    ['of', ['o', 'f']],
+    ['friend', ['ie']],
+    ['banana', []],
+    ['night', []],
+  ])('of %s mark %j as irregular', async (word, expected) => {
+    const [entry] = await dictionary.findEntries(word);
+    const irregularUnits = entry.units.flat().filter((unit) => unit.isIrregular);
+    expect(irregularUnits.map((unit) => unit.grapheme)).toEqual(expected);
+  });
+});
+
+describe('phonemes', () => {
+  test.each([
+    ['function words', 'and AE N D, in IH N, was W AA Z, a AH, the DH AH'],
+    ['open prefixes', 'replied R IY P L AY D, beyond B IY Y AA N D, enough IY N AH F'],
+    ['weak i and e', 'rabbit R AE B IH T, pocket P AA K IH T, boxes B AA K S IH Z'],
+    ['the three sounds of ed', 'yelped Y EH L P T, played P L EY D, wanted W AA N T IH D'],
+    ['adjectives in -ed', 'wicked W IH K IH D, ragged R AE G IH D'],
+    ['stems that change', 'houses HH AW Z IH Z, longer L AO NG G ER, says S EH Z'],
+    ['cot and caught', 'caught K AO T, log L AA G, off AO F, wallet W AA L IH T'],
+    ['vowels before r', 'here HH IH R, poor P UH R, marry M AE R IY, around AH R AW N D'],
+    ['faults in CMUdict', 'tern T ER N, mowing M OW IH NG, animating AE N IH M EY T IH NG'],
+    ['British spellings', 'neighbour N EY B ER, centre S EH N T ER, plough P L AW'],
+    ['picture-book words', 'splosh S P L AA SH, baa B AA, shh SH'],
+    ['abbreviations', 'Mrs M IH S IH Z, TV T IY V IY, b B IY'],
+  ])('are right for %s', async (_, table) => {
+    for (const [word, phonemes] of splitRows(table)) {
+      expect(await describeWord(word)).toMatchObject({ phonemes });
+    }
+  });
+});
+
+describe('lemmas', () => {
+  test.each([
+    ['regular forms', 'replied reply, hoping hope, hopping hop, singing sing, travelled travel'],
+    ['irregular forms', 'mice mouse, went go, children child, wives wife, firemen fireman'],
+    ['comparatives', 'happiest happy, bigger big, better good'],
+  ])('reach the root of %s', async (_, table) => {
+    for (const [word, lemma] of splitRows(table)) {
+      expect(await describeWord(word)).toMatchObject({ lemma });
+    }
+  });
+
+  test.each(splitWords('ring bed seed news boss number evening his liver ground wedding teacher'))(
+    'keep %s whole',
+    async (word) => {
+      expect(await describeWord(word)).toMatchObject({ lemma: word });
+    },
+  );
+});
+
+test.each([
+  ['read', ['R IY D read', 'R EH D read']],
+  ['wind', ['W IH N D wind', 'W AY N D wind']],
+  ['lives', ['L IH V Z live', 'L AY V Z life']],
+  ['tears', ['T IH R Z tear', 'T EH R Z tear']],
+  ['tearing', ['T EH R IH NG tear', 'T IH R IH NG tear']],
+  ['putting', ['P UH T IH NG put', 'P AH T IH NG putt']],
+  ['wound', ['W UW N D wound', 'W AW N D wind']],
+])(
+  'the heteronym %s has each reading with its lemma, the commonest first',
+  async (word, expected) => {
+    const descriptions = (await dictionary.findEntries(word)).map(describeEntry);
+    expect(descriptions.map(({ phonemes, lemma }) => `${phonemes} ${lemma}`)).toEqual(expected);
+  },
+);
