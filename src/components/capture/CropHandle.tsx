@@ -6,6 +6,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { borderWidths, controlSizes, cornerRadii } from '../../design/dimensions';
 import { usePalette } from '../../hooks/usePalette';
@@ -13,6 +14,7 @@ import { useStudent } from '../../hooks/useStudent';
 import { type Corner, getCornerPoint, moveCorner, scaleCrop } from '../../lib/images/cropGeometry';
 import { addOffset } from '../../lib/page/geometry';
 import type { Box } from '../../lib/page/types';
+import { suppressDragClick } from '../../lib/platform/suppressDragClick';
 import { Touchable } from '../Touchable';
 
 const HIT_SIZE = controlSizes.dragHandle;
@@ -41,26 +43,18 @@ export function CropHandle({
   const { cardColor } = useStudent();
   // From the finger to the corner, in fractions of the photo.
   const grabOffset = useSharedValue({ x: 0, y: 0 });
-  const wasDragged = useSharedValue(false);
 
   const panGesture = Gesture.Pan()
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ absoluteX, absoluteY }) => {
       const { x, y } = getCornerPoint(crop.get(), corner);
       grabOffset.set({ x: x - absoluteX / photoBox.width, y: y - absoluteY / photoBox.height });
-      wasDragged.set(false);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const finger = { x: absoluteX / photoBox.width, y: absoluteY / photoBox.height };
       crop.set(moveCorner(crop.get(), corner, addOffset(finger, grabOffset.get())));
-      wasDragged.set(true);
-    });
-
-  function toggleSelection(): void {
-    // A browser sends a click at the end of a mouse drag.
-    if (!wasDragged.get()) onSelect(isSelected ? null : corner);
-    wasDragged.set(false);
-  }
+    })
+    .onEnd(() => scheduleOnRN(suppressDragClick));
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = addOffset(getCornerPoint(scaleCrop(crop.get(), photoBox), corner), photoBox);
@@ -77,7 +71,7 @@ export function CropHandle({
         <Touchable
           label={label}
           isActive={isSelected}
-          onPress={toggleSelection}
+          onPress={() => onSelect(isSelected ? null : corner)}
           style={styles.hitArea}
         >
           <View style={[styles.dot, dotColors, isSelected && styles.selectedDot]} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
@@ -20,10 +21,9 @@ interface PageCardProps {
   page: PageCapture;
   dateText: string;
   hasChevron: boolean;
-  onPress: () => void;
 }
 
-export function PageCard({ page, dateText, hasChevron, onPress }: PageCardProps): ReactNode {
+export function PageCard({ page, dateText, hasChevron }: PageCardProps): ReactNode {
   const { database } = useServices();
   const surfaceStyle = useSurfaceStyle();
   const thumbnail = useStoredImage(getThumbnailFileName(page.localUri));
@@ -34,7 +34,7 @@ export function PageCard({ page, dateText, hasChevron, onPress }: PageCardProps)
     <Touchable
       label={[`Page from ${dateText}`, detail].filter(Boolean).join(', ')}
       feedback="fade"
-      onPress={onPress}
+      onPress={() => router.navigate(`/page/${page.id}`)}
       style={[styles.card, surfaceStyle]}
     >
       <View style={[styles.thumbnail, surfaceStyle]}>

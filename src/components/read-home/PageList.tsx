@@ -9,7 +9,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStudent } from '../../hooks/useStudent';
 import { formatPageDate } from '../../lib/images/formatPageDate';
 import { openPageStore } from '../../lib/store/pages';
-import { EmptyState } from '../EmptyState';
+import { EmptyPageList } from './EmptyPageList';
 import { PageListTitle } from './PageListTitle';
 import { PageRow } from './PageRow';
 
@@ -48,13 +48,7 @@ export function PageList({ header }: { header: ReactNode }): ReactNode {
           {pages.length > 0 && <PageListTitle isEditing={isEditing} onToggle={toggleEditing} />}
         </>
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon="book-open"
-          title="No pages yet"
-          message="Take a photo of your book, and it will be here next time."
-        />
-      }
+      ListEmptyComponent={EmptyPageList}
       renderItem={({ item: page }) => (
         <PageRow
           page={page}

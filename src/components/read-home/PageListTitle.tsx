@@ -27,7 +27,12 @@ export function PageListTitle({ isEditing, onToggle }: PageListTitleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.xxs,
+  },
   button: {
     minHeight: controlSizes.childButton,
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -33,19 +32,10 @@ export const PageRow = memo(function PageRow({
   );
   const actionStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
 
-  function openPage(): void {
-    if (!isSwiping) router.navigate(`/page/${page.id}`);
-  }
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View testID="page-row" collapsable={false} style={styles.row}>
-        <PageCard
-          page={page}
-          dateText={dateText}
-          hasChevron={!isDeleteVisible}
-          onPress={openPage}
-        />
+        <PageCard page={page} dateText={dateText} hasChevron={!isDeleteVisible} />
         <Animated.View style={[styles.action, actionStyle]}>
           {(isDeleteVisible || isSwiping) && <DeletePageButton page={page} />}
         </Animated.View>

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations } from '../../design/motion';
 import { clamp } from '../../lib/page/geometry';
+import { suppressDragClick } from '../../lib/platform/suppressDragClick';
 
 /** The first direction in which a touch moves this far decides between swiping and scrolling. */
 const ACTIVATION_RANGE: [number, number] = [-12, 12];
@@ -13,7 +14,7 @@ const TIMING = { duration: durations.fade };
 interface SwipeAction {
   gesture: PanGesture;
   revealedWidth: SharedValue<number>;
-  /** Stays true until the row has settled, which outlasts the click that ends a mouse drag. */
+  /** Stays true until the row has settled. */
   isSwiping: boolean;
 }
 
@@ -32,6 +33,7 @@ export function useSwipeAction(
 
   const gesture = useMemo(() => {
     function finishSwipe(shouldOpen: boolean): void {
+      suppressDragClick();
       onOpenChange(shouldOpen);
       setTimeout(() => setIsSwiping(false), TIMING.duration);
     }

@@ -7,7 +7,7 @@ import type { StorageServices } from './deletion';
 import { getFileOwnerId, getPageFileNames, isStudentFile } from './pageFileNames';
 
 /** How long an import, in this tab or another, may take between a file and its record. */
-export const RECORD_WRITE_TIMEOUT_MS = 5000;
+const RECORD_WRITE_TIMEOUT_MS = 5000;
 
 function findOrphanFileNames(database: LocalDatabase, fileNames: string[]): string[] {
   // Reading a list is what detects that it is unreadable, so every read comes first.

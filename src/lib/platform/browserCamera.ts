@@ -1,5 +1,8 @@
 import { MAX_PAGE_SIDE } from '../images/savePageImage';
 
+/** The camera's own mode that is nearest to a page's size, with no cropping. */
+const VIDEO_CONSTRAINTS = { width: MAX_PAGE_SIDE, height: MAX_PAGE_SIDE, resizeMode: 'none' };
+
 /**
  * Sets up the video element inside `container` for reading a page, and resolves once it has a frame
  * to capture. expo-camera opens the camera at 640×480, and crops and mirrors the preview, with no
@@ -17,7 +20,5 @@ export async function prepareBrowserCamera(container: HTMLElement | null): Promi
   video.style.transform = 'none';
   const [track] = (video.srcObject as MediaStream).getVideoTracks();
   // A camera that refuses still works at its default resolution.
-  await track
-    .applyConstraints({ width: MAX_PAGE_SIDE, height: MAX_PAGE_SIDE })
-    .catch(() => undefined);
+  await track.applyConstraints(VIDEO_CONSTRAINTS).catch(() => undefined);
 }
