@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { borderWidths, spacing } from '../../design/dimensions';
 import { useKeyDown } from '../../hooks/useKeyDown';
@@ -32,7 +30,7 @@ const MAX_HINT_SCALE = 1.25;
 
 interface CropFrameProps {
   crop: SharedValue<Box>;
-  /** Where the photo is shown, in points from the parent's origin. */
+  /** Where the photo is shown, in points; it is centred in the parent. */
   photoBox: Box;
 }
 
@@ -50,12 +48,14 @@ export function CropFrame({ crop, photoBox }: CropFrameProps): ReactNode {
     return true;
   });
 
-  const tapGesture = Gesture.Tap().onStart(({ x, y }) => {
-    if (!selectedCorner) return;
-    const target = { x: (x - photoBox.x) / photoBox.width, y: (y - photoBox.y) / photoBox.height };
-    crop.set(moveCorner(crop.get(), selectedCorner, target));
-    scheduleOnRN(setSelectedCorner, null);
-  });
+  function moveCornerToTouch(corner: Corner, event: GestureResponderEvent): void {
+    // A browser would go on to click the handle that has arrived under the finger.
+    event.preventDefault();
+    const x = (event.nativeEvent.locationX - photoBox.x) / photoBox.width;
+    const y = (event.nativeEvent.locationY - photoBox.y) / photoBox.height;
+    crop.set(moveCorner(crop.get(), corner, { x, y }));
+    setSelectedCorner(null);
+  }
 
   // The borders of this view dim the photo outside the crop.
   const maskStyle = useAnimatedStyle(() => {
@@ -68,23 +68,26 @@ export function CropFrame({ crop, photoBox }: CropFrameProps): ReactNode {
     };
   });
 
-  const { x: left, y: top, width, height } = photoBox;
+  const { width, height } = photoBox;
   return (
     <>
-      <GestureDetector gesture={tapGesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View
-            style={[{ left, top, width, height, borderColor: palette.scrim }, maskStyle]}
-          >
-            <View testID="crop-frame" style={[styles.outline, { borderColor: palette.handle }]} />
-          </Animated.View>
-          {selectedCorner && (
-            <AppText role="alert" variant="detail" maxScale={MAX_HINT_SCALE} style={styles.hint}>
-              {SELECTION_HINT}
-            </AppText>
-          )}
-        </View>
-      </GestureDetector>
+      <Animated.View
+        style={[{ width, height, borderColor: palette.scrim }, styles.mask, maskStyle]}
+      >
+        <View testID="crop-frame" style={[styles.outline, { borderColor: palette.handle }]} />
+      </Animated.View>
+      {selectedCorner && (
+        <>
+          <AppText role="alert" variant="detail" maxScale={MAX_HINT_SCALE} style={styles.hint}>
+            {SELECTION_HINT}
+          </AppText>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => moveCornerToTouch(selectedCorner, event)}
+          />
+        </>
+      )}
       {HANDLES.map(({ label, corner }) => (
         <CropHandle
           key={label}
@@ -101,6 +104,7 @@ export function CropFrame({ crop, photoBox }: CropFrameProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  mask: { position: 'absolute' },
   outline: { flex: 1, borderWidth: borderWidths.strong },
   hint: { position: 'absolute', top: spacing.xxs, alignSelf: 'center' },
 });

@@ -9,12 +9,12 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { borderWidths, controlSizes, cornerRadii } from '../../design/dimensions';
+import { useBrowserDragGuard } from '../../hooks/useBrowserDragGuard';
 import { usePalette } from '../../hooks/usePalette';
 import { useStudent } from '../../hooks/useStudent';
 import { type Corner, getCornerPoint, moveCorner, scaleCrop } from '../../lib/images/cropGeometry';
 import { addOffset } from '../../lib/page/geometry';
 import type { Box } from '../../lib/page/types';
-import { suppressDragClick } from '../../lib/platform/suppressDragClick';
 import { Touchable } from '../Touchable';
 
 const HIT_SIZE = controlSizes.dragHandle;
@@ -41,6 +41,7 @@ export function CropHandle({
 }: CropHandleProps): ReactNode {
   const palette = usePalette();
   const { cardColor } = useStudent();
+  const { attachGuard, setIsDragging } = useBrowserDragGuard();
   // From the finger to the corner, in fractions of the photo.
   const grabOffset = useSharedValue({ x: 0, y: 0 });
 
@@ -50,11 +51,12 @@ export function CropHandle({
       const { x, y } = getCornerPoint(crop.get(), corner);
       grabOffset.set({ x: x - absoluteX / photoBox.width, y: y - absoluteY / photoBox.height });
     })
+    .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ absoluteX, absoluteY }) => {
       const finger = { x: absoluteX / photoBox.width, y: absoluteY / photoBox.height };
       crop.set(moveCorner(crop.get(), corner, addOffset(finger, grabOffset.get())));
     })
-    .onEnd(() => scheduleOnRN(suppressDragClick));
+    .onEnd(() => scheduleOnRN(setIsDragging, false));
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = addOffset(getCornerPoint(scaleCrop(crop.get(), photoBox), corner), photoBox);
@@ -67,7 +69,7 @@ export function CropHandle({
   };
   return (
     <GestureDetector gesture={panGesture}>
-      <Animated.View style={[styles.handle, positionStyle]}>
+      <Animated.View ref={attachGuard} style={[styles.handle, positionStyle]}>
         <Touchable
           label={label}
           isActive={isSelected}

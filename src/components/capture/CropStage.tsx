@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../design/dimensions';
-import { QUARTER_TURN_DEGREES } from '../../lib/images/cropGeometry';
+import { QUARTER_TURN_DEGREES, rotateSize } from '../../lib/images/cropGeometry';
 import type { CapturedPhoto } from '../../lib/images/types';
 import type { Box, Size } from '../../lib/page/types';
 import { CropFrame } from './CropFrame';
@@ -28,10 +28,6 @@ function fitPhoto({ width, height }: Size, stageSize: Size): Box {
     width: width * scale,
     height: height * scale,
   };
-}
-
-function rotateSize({ width, height }: Size, quarterTurns: number): Size {
-  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 
 /** The photo, as large as fits, under the crop frame. */

@@ -25,7 +25,7 @@ export const PageRow = memo(function PageRow({
   isDeleteVisible,
   onSwipe,
 }: PageRowProps): ReactNode {
-  const { gesture, revealedWidth, isSwiping } = useSwipeAction(
+  const { gesture, attachGuard, revealedWidth, isSwiping } = useSwipeAction(
     ACTION_WIDTH,
     isDeleteVisible,
     useCallback((isOpen) => onSwipe(isOpen ? page.id : null), [onSwipe, page.id]),
@@ -34,7 +34,7 @@ export const PageRow = memo(function PageRow({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="page-row" collapsable={false} style={styles.row}>
+      <View ref={attachGuard} testID="page-row" collapsable={false} style={styles.row}>
         <PageCard page={page} dateText={dateText} hasChevron={!isDeleteVisible} />
         <Animated.View style={[styles.action, actionStyle]}>
           {(isDeleteVisible || isSwiping) && <DeletePageButton page={page} />}

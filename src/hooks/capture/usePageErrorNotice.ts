@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
-import { PageError, type PageErrorCode } from '../../lib/images/pageError';
+import { PageError } from '../../lib/images/pageError';
 import { openDialog } from '../../lib/store/dialog';
 import { useServices } from '../useServices';
 import { useSpokenMessage } from '../useSpokenMessage';
 
-const NOTICES: Record<PageErrorCode, { title: string; message: string } | null> = {
+const NOTICES = {
   unreadable: {
     title: 'I can’t open that picture',
     message: 'It is damaged, or it is not a kind of photo that I know. Try another one.',
@@ -34,7 +34,6 @@ const NOTICES: Record<PageErrorCode, { title: string; message: string } | null> 
     title: 'There is no room for this page',
     message: 'The storage on this device is full. Ask a grown-up to make some space.',
   },
-  recordRejected: null,
 };
 
 /** Returns a function that shows and speaks why a page could not be imported or rotated. */
@@ -46,10 +45,9 @@ export function usePageErrorNotice(): (error: unknown) => void {
   return useCallback(
     (error) => {
       const code = error instanceof PageError ? error.code : 'unreadable';
+      if (code === 'recordRejected') return;
       // The errors of a phone's picker and camera do not say when the cause is a full disk.
-      const notice =
-        NOTICES[code] && temporaryFiles.isStorageFull() ? NOTICES.storageFull : NOTICES[code];
-      if (!notice) return;
+      const notice = NOTICES[temporaryFiles.isStorageFull() ? 'storageFull' : code];
       setSpokenText(`${notice.title}. ${notice.message}`);
       void openDialog({ ...notice, confirmLabel: 'OK' }).then(() => setSpokenText(null));
     },

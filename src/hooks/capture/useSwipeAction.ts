@@ -5,13 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations } from '../../design/motion';
 import { clamp } from '../../lib/page/geometry';
-import { suppressDragClick } from '../../lib/platform/suppressDragClick';
+import { type BrowserDragGuard, useBrowserDragGuard } from '../useBrowserDragGuard';
 
 /** The first direction in which a touch moves this far decides between swiping and scrolling. */
 const ACTIVATION_RANGE: [number, number] = [-12, 12];
 const TIMING = { duration: durations.fade };
 
-interface SwipeAction {
+interface SwipeAction extends Pick<BrowserDragGuard, 'attachGuard'> {
   gesture: PanGesture;
   revealedWidth: SharedValue<number>;
   /** Stays true until the row has settled. */
@@ -26,21 +26,26 @@ export function useSwipeAction(
 ): SwipeAction {
   const revealedWidth = useSharedValue(isOpen ? actionWidth : 0);
   const [isSwiping, setIsSwiping] = useState(false);
+  const { attachGuard, setIsDragging } = useBrowserDragGuard();
 
   useEffect(() => {
     if (!isSwiping) revealedWidth.set(withTiming(isOpen ? actionWidth : 0, TIMING));
   }, [actionWidth, isOpen, isSwiping, revealedWidth]);
 
   const gesture = useMemo(() => {
+    function startSwipe(): void {
+      setIsDragging(true);
+      setIsSwiping(true);
+    }
     function finishSwipe(shouldOpen: boolean): void {
-      suppressDragClick();
+      setIsDragging(false);
       onOpenChange(shouldOpen);
       setTimeout(() => setIsSwiping(false), TIMING.duration);
     }
     return Gesture.Pan()
       .activeOffsetX(ACTIVATION_RANGE)
       .failOffsetY(ACTIVATION_RANGE)
-      .onStart(() => scheduleOnRN(setIsSwiping, true))
+      .onStart(() => scheduleOnRN(startSwipe))
       .onChange(({ changeX }) => {
         revealedWidth.set(clamp(revealedWidth.get() - changeX, 0, actionWidth));
       })
@@ -49,7 +54,7 @@ export function useSwipeAction(
         revealedWidth.set(withTiming(shouldOpen ? actionWidth : 0, TIMING));
         scheduleOnRN(finishSwipe, shouldOpen);
       });
-  }, [actionWidth, onOpenChange, revealedWidth]);
+  }, [actionWidth, onOpenChange, revealedWidth, setIsDragging]);
 
-  return { gesture, revealedWidth, isSwiping };
+  return { gesture, attachGuard, revealedWidth, isSwiping };
 }

@@ -39,6 +39,10 @@ export function rotateCrop({ x, y, width, height }: Box): Box {
   return { x: 1 - y - height, y: x, width: height, height: width };
 }
 
+export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
 export function scaleCrop(crop: Box, { width, height }: Size): Box {
   return {
     x: crop.x * width,

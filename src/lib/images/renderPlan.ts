@@ -2,7 +2,9 @@ import { clamp } from '../page/geometry';
 import type { Box, Size } from '../page/types';
 import type { RenderOptions } from './types';
 
-export interface RenderPlan {
+const DEFAULT_QUALITY = 0.9;
+
+export interface RenderPlan extends Required<Omit<RenderOptions, 'maxSide'>> {
   /** Whole pixels inside the source, since phones reject or truncate anything else. */
   crop: Box;
   /** The size after scaling and before rotation. */
@@ -30,5 +32,8 @@ export function planRender(sourceSize: Size, options: RenderOptions): RenderPlan
   return {
     crop: { x, y, width, height },
     size: size ? scaleToWholePixels(size, 1) : scaleToWholePixels({ width, height }, scale),
+    quarterTurns: options.quarterTurns ?? 0,
+    format: options.format ?? 'jpeg',
+    quality: options.quality ?? DEFAULT_QUALITY,
   };
 }

@@ -7,7 +7,6 @@ import type { ImageEditor, PhotoEdits, RenderedImage, SourceImage } from './type
 import { withResource } from './withResource';
 
 export const MAX_PAGE_SIDE = 3000;
-const PAGE_QUALITY = 0.9;
 const THUMBNAIL_OPTIONS = { maxSide: 320, quality: 0.8 };
 
 export type PageServices = Pick<
@@ -25,7 +24,7 @@ function writePageFiles(
   source: SourceImage,
   edits: PhotoEdits,
 ): Promise<PageImageFields> {
-  const options = { ...edits, maxSide: MAX_PAGE_SIDE, quality: PAGE_QUALITY };
+  const options = { ...edits, maxSide: MAX_PAGE_SIDE };
   // Both are rendered before either is saved, which keeps the time without a record short.
   return withResource(source.renderImage(options), ({ uri, width, height }) =>
     withResource(renderThumbnail(imageEditor, uri), async (thumbnail) => {

@@ -1,21 +1,27 @@
+import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
 import type { Services } from '../../services';
 import { cacheFiles } from './cacheFiles';
+import { canvasImageEditor } from './canvasImageEditor';
 import { createFileImageStore } from './fileImageStore';
-import { createImageEditor } from './imageEditor';
 import { createIndexedDbImageStore } from './indexedDbImageStore';
+import { createManipulatorImageEditor } from './manipulatorImageEditor';
 import { objectUrlFiles } from './objectUrlFiles';
 
 type ImageServices = Pick<Services, 'imageEditor' | 'pageImages' | 'temporaryFiles'>;
 
-/** expo-file-system has no browser implementation, so storage has an adapter for each platform. */
 export function createImageServices(): ImageServices {
-  const isBrowser = Platform.OS === 'web';
-  const temporaryFiles = isBrowser ? objectUrlFiles : cacheFiles;
+  if (Platform.OS === 'web') {
+    return {
+      imageEditor: canvasImageEditor,
+      pageImages: createIndexedDbImageStore(),
+      temporaryFiles: objectUrlFiles,
+    };
+  }
   return {
-    imageEditor: createImageEditor(temporaryFiles),
-    pageImages: isBrowser ? createIndexedDbImageStore() : createFileImageStore(),
-    temporaryFiles,
+    imageEditor: createManipulatorImageEditor(ImageManipulator, cacheFiles),
+    pageImages: createFileImageStore(),
+    temporaryFiles: cacheFiles,
   };
 }

@@ -1,11 +1,12 @@
 import type { TemporaryFiles } from '../../images/types';
 
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
 export const objectUrlFiles: TemporaryFiles = {
-  async readBytes(uri) {
-    const response = await fetch(uri);
-    return new Uint8Array(await response.arrayBuffer());
-  },
-  createUploadPart: async (uri) => (await fetch(uri)).blob(),
+  readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  createUploadPart: readBlob,
   writePng: (bytes) => URL.createObjectURL(new Blob([bytes], { type: 'image/png' })),
   removeFile: (uri) => URL.revokeObjectURL(uri),
   // Object URLs use no storage quota.
