@@ -25,6 +25,7 @@ export const serverConfigSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be set to an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.email({ pattern: z.regexes.html5Email }).default('wordsill@localhost'),
   MISSING_WORDS_EMAIL: z.email({ pattern: z.regexes.html5Email }).optional(),
+  RECOGNITION_THREADS: z.coerce.number().int().positive().optional(),
   RECOGNITIONS_PER_MINUTE: rateLimitSchema.default(6000),
   MAIL_REQUESTS_PER_MINUTE: rateLimitSchema.default(1200),
   MAILS_PER_CLIENT_PER_HOUR: rateLimitSchema.default(500),

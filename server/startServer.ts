@@ -14,7 +14,7 @@ export async function startServer(
   options: Pick<ServerDependencies, 'config' | 'deliveryStore' | 'webDirectory'>,
 ): Promise<RunningServer> {
   const { config, deliveryStore } = options;
-  const recognitionService = await createRecognitionService();
+  const recognitionService = await createRecognitionService(config.RECOGNITION_THREADS);
   const server = await createServer({
     ...options,
     dictionary: createDictionary(),

@@ -1,5 +1,15 @@
-import type { Point, Size } from '../../src/lib/page/types';
-import { extractRegion } from './grayImage';
+import type { Point } from '../../src/lib/page/types';
+import { findConnectedPixels } from './findConnectedPixels';
+import { extractRegion } from './extractRegion';
+import {
+  findNearest,
+  fitRegion,
+  getAxisPoint,
+  getCenteredRegion,
+  getImageCenter,
+  getPrincipalAngle,
+  toRegionPoint,
+} from './regions';
 import type { GrayImage, Region, RunModel } from './types';
 
 /** The detector requires each input side to be a multiple of this. */
@@ -9,71 +19,42 @@ const MIN_TEXT_PROBABILITY = 0.3;
 const MIN_KERNEL_AREA = 12;
 /** A kernel with a lower ratio of width to height has no reliable direction. */
 const MIN_ORIENTED_ASPECT = 1.6;
-const MAX_ANGLE = 0.6;
-const UNCLIP_RATIO = 1.8;
+const MAX_LINE_ANGLE = 0.6;
+/** The detector marks a shrunken kernel of each line; this ratio restores the line's height. */
+const UNCLIP_RATIO = 2.1;
+/** In line heights. The detector often stops short of a hyphen, an "I" or a capital. */
+const LINE_EXTENSION = 2;
+/** In line heights. */
+const MAX_CROP_OVERHANG = 0.15;
 
-/** Returns the 4-connected components of the text pixels, and clears them in `probabilities`. */
-function extractComponents(probabilities: Float32Array, { width }: Size): Point[][] {
-  const components: Point[][] = [];
-  probabilities.forEach((probability, seedIndex) => {
-    if (probability < MIN_TEXT_PROBABILITY) return;
-    const points: Point[] = [];
-    const pendingIndexes = [seedIndex];
-    for (const index of pendingIndexes) {
-      if (!(probabilities[index] >= MIN_TEXT_PROBABILITY)) continue;
-      probabilities[index] = 0;
-      const x = index % width;
-      points.push({ x: x + 0.5, y: Math.floor(index / width) + 0.5 });
-      pendingIndexes.push(index - width, index + width);
-      if (x > 0) pendingIndexes.push(index - 1);
-      if (x < width - 1) pendingIndexes.push(index + 1);
-    }
-    components.push(points);
-  });
-  return components.filter((points) => points.length >= MIN_KERNEL_AREA);
+function fitKernel(points: Point[]): Region {
+  const kernel = fitRegion(points, getPrincipalAngle(points));
+  const isOriented =
+    Math.abs(kernel.angle) < MAX_LINE_ANGLE && kernel.width > MIN_ORIENTED_ASPECT * kernel.height;
+  return isOriented ? kernel : fitRegion(points, 0);
 }
 
-/** Returns the rectangle with the same centroid and second moments as `points`. */
-function fitRegion(points: Point[]): Region {
-  const getMean = (getValue: (point: Point) => number): number =>
-    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
-  const centerX = getMean(({ x }) => x);
-  const centerY = getMean(({ y }) => y);
-  const getExtent = (angle: number): number => {
-    const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-    return Math.sqrt(
-      12 * getMean(({ x, y }) => ((x - centerX) * cosine + (y - centerY) * sine) ** 2) + 1,
-    );
-  };
-  const covariance = getMean(({ x, y }) => (x - centerX) * (y - centerY));
-  const varianceDifference = getMean(({ x, y }) => (x - centerX) ** 2 - (y - centerY) ** 2);
-  const axisAngle = Math.atan2(2 * covariance, varianceDifference) / 2;
-  const isOriented =
-    Math.abs(axisAngle) < MAX_ANGLE &&
-    getExtent(axisAngle) > MIN_ORIENTED_ASPECT * getExtent(axisAngle + Math.PI / 2);
-  const angle = isOriented ? axisAngle : 0;
+function getAxisDistance(region: Region, point: Point): number {
+  const { x, y } = toRegionPoint(region, point);
+  return Math.hypot(Math.max(0, Math.abs(x) - region.width / 2), y);
+}
+
+function expandKernel(kernel: Region, cropWidth: number): Region {
+  const { center, angle } = kernel;
+  const height =
+    kernel.height * (1 + (UNCLIP_RATIO * kernel.width) / (kernel.width + kernel.height));
+  const [leftLength, rightLength] = [center.x, cropWidth - center.x].map((edgeDistance) =>
+    Math.min(
+      kernel.width / 2 + LINE_EXTENSION * height,
+      edgeDistance / Math.cos(angle) + MAX_CROP_OVERHANG * height,
+    ),
+  );
   return {
-    centerX,
-    centerY,
-    width: getExtent(angle),
-    height: getExtent(angle + Math.PI / 2),
+    center: getAxisPoint(kernel, (rightLength - leftLength) / 2),
+    width: leftLength + rightLength,
+    height,
     angle,
   };
-}
-
-/** The detector marks a shrunken kernel of each line; this restores the line's full size. */
-function expandKernel(kernel: Region): Region {
-  const { width, height } = kernel;
-  const growth = (UNCLIP_RATIO * width * height) / (width + height);
-  return { ...kernel, width: width + growth, height: height + growth };
-}
-
-/** Returns the distance from `point` to the center line of `region`. */
-function getAxisDistance({ centerX, centerY, width, angle }: Region, point: Point): number {
-  const [deltaX, deltaY] = [point.x - centerX, point.y - centerY];
-  const along = deltaX * Math.cos(angle) + deltaY * Math.sin(angle);
-  const across = deltaY * Math.cos(angle) - deltaX * Math.sin(angle);
-  return Math.hypot(Math.max(0, Math.abs(along) - width / 2), across);
 }
 
 /** Finds the text line nearest the center of `crop`, which is scaled to about `pixelCount`. */
@@ -81,33 +62,30 @@ export async function detectCenterLine(
   crop: GrayImage,
   pixelCount: number,
   runModel: RunModel,
-): Promise<{ region: Region; distance: number } | undefined> {
+): Promise<Region | undefined> {
   const scale = Math.sqrt(pixelCount / crop.pixels.length);
   const [width, height] = [crop.width, crop.height].map(
     (side) => Math.ceil((side * scale + DETECTOR_MARGIN) / DETECTOR_STRIDE) * DETECTOR_STRIDE,
   );
-  const center = { x: crop.width / 2, y: crop.height / 2 };
-  const input = extractRegion(
-    crop,
-    {
-      centerX: center.x,
-      centerY: center.y,
-      width: width / scale,
-      height: height / scale,
-      angle: 0,
-    },
-    { width, height },
-  );
-  return extractComponents(await runModel({ model: 'detector', input }), input)
-    .map((points) => expandKernel(fitRegion(points)))
-    .map((line) => ({
-      centerX: center.x + (line.centerX - width / 2) / scale,
-      centerY: center.y + (line.centerY - height / 2) / scale,
-      width: line.width / scale,
-      height: line.height / scale,
-      angle: line.angle,
-    }))
-    .map((region) => ({ region, distance: getAxisDistance(region, center) }))
-    .sort((first, second) => first.distance - second.distance)
-    .at(0);
+  const center = getImageCenter(crop);
+  const paddedCrop = getCenteredRegion(crop, width / scale, height / scale);
+  const input = extractRegion(crop, paddedCrop, { width, height });
+  const pixels = await runModel({ model: 'detector', input });
+  const kernels = findConnectedPixels(
+    { width, pixels },
+    (probability) => probability > MIN_TEXT_PROBABILITY,
+  )
+    .filter((points) => points.length >= MIN_KERNEL_AREA)
+    .map(fitKernel)
+    .map((kernel) => ({
+      center: {
+        x: center.x + (kernel.center.x - width / 2) / scale,
+        y: center.y + (kernel.center.y - height / 2) / scale,
+      },
+      width: kernel.width / scale,
+      height: kernel.height / scale,
+      angle: kernel.angle,
+    }));
+  const nearestKernel = findNearest(kernels, (kernel) => getAxisDistance(kernel, center));
+  return nearestKernel && expandKernel(nearestKernel, crop.width);
 }

@@ -1,52 +1,104 @@
-import { BLANK, parseFrames, SEPARATOR } from './alphabet';
+import { chooseWord, type WordChoice } from './chooseWord';
 import { detectCenterLine } from './detectCenterLine';
-import { extractRegion } from './grayImage';
-import type { GrayImage, RecognitionResult, Region, RunModel } from './types';
+import type { Lexicon } from './lexicon';
+import { readCenterWord, type Reading } from './readCenterWord';
+import { readStrokeWord } from './readStrokeWord';
+import { getCenteredRegion } from './regions';
+import type { GrayImage, RecognitionResult, RunModel } from './types';
 
-const DETECTOR_PIXEL_COUNTS = [7000, 20_000];
-const LINE_HEIGHT = 48;
-const FRAME_WIDTH = 8;
-const MAX_FRAME_COUNT = 120;
+interface Models {
+  runModel: RunModel;
+  lexicon: Lexicon;
+}
+
+/** Each pass detects at another scale and reads at another width, so their errors differ. */
+const DETECTION_PASSES = [
+  { pixelCount: 7000, stretch: 1 },
+  { pixelCount: 18_000, stretch: 1.4 },
+  { pixelCount: 2500, stretch: 1.15 },
+];
+/** Condensed print costs less to read, and a doubtful result is read again anyway. */
+const WHOLE_CROP_STRETCH = 0.75;
+/** In crop heights. */
+const WHOLE_CROP_PADDING = 0.2;
+const MIN_TIGHT_COVERAGE = 0.5;
+const MAX_LETTER_CROP_ASPECT = 1.4;
+/** In line heights. A reading from farther away is of another word: the detector missed ours. */
+const MAX_CENTER_DISTANCE = 0.75;
+const CONCLUSIVE_POSTERIOR = 0.95;
+const CONCLUSIVE_SUPPORT = 0.5;
+/** Pictures score less, because each pass reads them differently. */
+const MIN_POSTERIOR = 0.33;
+/** The posterior understates the measured accuracy; this power of it is closer and still safe. */
+const CALIBRATION_EXPONENT = 0.7;
+/** A short word that may be a lone "I" between slices of its neighbors, as "did" from "d I d". */
+const POSSIBLE_STROKE_WORD = /^.?[il1].{0,2}$/i;
+const STROKE_WORD_CONFIDENCE = 0.85;
 const MIN_CROP_SIDE = 6;
 const NO_WORD: RecognitionResult = { text: '', confidence: 0 };
 
-async function readCenterWord(
-  crop: GrayImage,
-  line: Region,
-  runModel: RunModel,
-): Promise<RecognitionResult> {
-  const frameCount = Math.min(
-    MAX_FRAME_COUNT,
-    Math.ceil((line.width * LINE_HEIGHT) / line.height / FRAME_WIDTH),
+function isConclusive(word: WordChoice | undefined): boolean {
+  return !!word && word.posterior >= CONCLUSIVE_POSTERIOR && word.support >= CONCLUSIVE_SUPPORT;
+}
+
+function isCentered(reading: Reading): boolean {
+  return reading.centerDistance <= MAX_CENTER_DISTANCE;
+}
+
+/** Returns true if `word` is all that `reading` found, and spans most of the crop. */
+function isTightCrop({ letterCount, coverage }: Reading, word: WordChoice): boolean {
+  return letterCount > 1 && word.text.length >= letterCount && coverage >= MIN_TIGHT_COVERAGE;
+}
+
+/** The detector often misses a lone letter, but shapes and edges in pictures read as one too. */
+function isCredibleUndetected(word: WordChoice, crop: GrayImage): boolean {
+  const isLetterCrop = word.text !== 'I' && crop.width < MAX_LETTER_CROP_ASPECT * crop.height;
+  return isConclusive(word) && (word.text.length > 1 || isLetterCrop);
+}
+
+function combineReadings(readings: Reading[], lexicon: Lexicon): WordChoice | undefined {
+  const selection = readings.some(isCentered) ? readings.filter(isCentered) : readings;
+  return chooseWord(
+    selection.map(({ spellings }) => spellings),
+    lexicon,
   );
-  const input = extractRegion(crop, line, { width: frameCount * FRAME_WIDTH, height: LINE_HEIGHT });
-  const frames = parseFrames(await runModel({ model: 'recognizer', input }));
-  const centerIndex = (0.5 + (crop.width / 2 - line.centerX) / line.width) * frameCount - 0.5;
-  const words = [{ text: '', confidence: 1, distance: Infinity }];
-  let previousSymbol = BLANK;
-  frames.forEach((frame, index) => {
-    const [symbol, probability] = [...frame].sort((first, second) => second[1] - first[1])[0];
-    if (symbol === SEPARATOR) words.unshift({ text: '', confidence: 1, distance: Infinity });
-    else if (symbol !== BLANK && symbol !== previousSymbol) {
-      words[0].text += symbol;
-      words[0].confidence *= probability;
-      words[0].distance = Math.min(words[0].distance, Math.abs(index - centerIndex));
-    }
-    previousSymbol = symbol;
-  });
-  const { text, confidence } = words.sort((first, second) => first.distance - second.distance)[0];
-  return text ? { text: text.replace(/^['-]+|'+$/g, ''), confidence } : NO_WORD;
+}
+
+/** Reads the whole crop as one line, then detected lines until the readings are conclusive. */
+async function readWithModels(
+  crop: GrayImage,
+  { runModel, lexicon }: Models,
+): Promise<WordChoice | undefined> {
+  const wholeCrop = getCenteredRegion(
+    crop,
+    crop.width + WHOLE_CROP_PADDING * crop.height,
+    crop.height,
+  );
+  const wholeReading = await readCenterWord(crop, wholeCrop, WHOLE_CROP_STRETCH, runModel);
+  const wholeWord = wholeReading && chooseWord([wholeReading.spellings], lexicon);
+  const readings = wholeWord && isTightCrop(wholeReading, wholeWord) ? [wholeReading] : [];
+
+  let word = readings.length > 0 && isConclusive(wholeWord) ? wholeWord : undefined;
+  for (const { pixelCount, stretch } of DETECTION_PASSES) {
+    if (isConclusive(word) && readings.some(isCentered)) break;
+    const line = await detectCenterLine(crop, pixelCount, runModel);
+    const reading = line && (await readCenterWord(crop, line, stretch, runModel));
+    if (!reading) continue;
+    readings.push(reading);
+    word = combineReadings(readings, lexicon);
+  }
+  return word ?? (wholeWord && isCredibleUndetected(wholeWord, crop) ? wholeWord : undefined);
 }
 
 /** Returns the word nearest the center of `crop`. */
-export async function recognizeCrop(
-  crop: GrayImage,
-  runModel: RunModel,
-): Promise<RecognitionResult> {
+export async function recognizeCrop(crop: GrayImage, models: Models): Promise<RecognitionResult> {
   if (Math.min(crop.width, crop.height) < MIN_CROP_SIDE) return NO_WORD;
-  for (const pixelCount of DETECTOR_PIXEL_COUNTS) {
-    const line = await detectCenterLine(crop, pixelCount, runModel);
-    if (line) return readCenterWord(crop, line.region, runModel);
+  const word = await readWithModels(crop, models);
+  if (!word || !isConclusive(word) || POSSIBLE_STROKE_WORD.test(word.text)) {
+    const text = readStrokeWord(crop);
+    if (text && text !== word?.text) return { text, confidence: STROKE_WORD_CONFIDENCE };
   }
-  return NO_WORD;
+  if (!word || word.posterior < MIN_POSTERIOR) return NO_WORD;
+  const confidence = word.posterior ** CALIBRATION_EXPONENT;
+  return { text: word.text, confidence: Number(confidence.toFixed(2)) };
 }

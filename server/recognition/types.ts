@@ -1,3 +1,5 @@
+import type { Point, Size } from '../../src/lib/page/types';
+
 export interface RecognitionResult {
   /** Empty when the crop holds no word. */
   text: string;
@@ -12,18 +14,13 @@ export interface RecognitionService {
 }
 
 /** One channel in row-major order, from -1 (black) to 1 (white). */
-export interface GrayImage {
-  width: number;
-  height: number;
+export interface GrayImage extends Size {
   pixels: Float32Array;
 }
 
 /** A rectangle in image pixels, rotated clockwise about its center by `angle` radians. */
-export interface Region {
-  centerX: number;
-  centerY: number;
-  width: number;
-  height: number;
+export interface Region extends Size {
+  center: Point;
   angle: number;
 }
 

@@ -44,8 +44,11 @@ export async function registerRecognizeRoute(
   { config, recognitionService }: { config: ServerConfig; recognitionService: RecognitionService },
 ): Promise<void> {
   const rateLimit = { max: config.RECOGNITIONS_PER_MINUTE, timeWindow: '1 minute' };
-  // The child scope keeps the multipart parser away from the JSON routes.
+  // The child scope keeps these parsers away from the JSON routes.
   await server.register(async (scope) => {
+    // Any other body reaches the handler unread, which names the expected content type.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (_request, _body, done) => done(null));
     await scope.register(multipart, { limits: MULTIPART_LIMITS });
     scope.post('/recognize', { config: { rateLimit } }, async (request, reply) => {
       const signal = createDisconnectSignal(reply);

@@ -22,6 +22,7 @@ export async function startTestBackend({
   const config = parseConfig(serverConfigSchema, {
     PORT: '0',
     LOG_LEVEL: 'silent',
+    RECOGNITION_THREADS: '1',
     SMTP_URL: smtp.url,
     MISSING_WORDS_EMAIL,
     ...environment,

@@ -1,32 +1,42 @@
+import { clamp, getQuantile } from '../../src/lib/page/detection/statistics';
 import type { Size } from '../../src/lib/page/types';
 import type { GrayImage, Region } from './types';
 
-const QUANTILE_SAMPLE_COUNT = 1000;
+const SAMPLE_COUNT = 600;
 const CLIPPED_FRACTION = 0.005;
+const BORDER_ROW_FRACTION = 0.15;
 /** Limits the gain, so that the noise of a blank crop is not stretched into texture. */
-const MIN_LEVEL_RANGE = 0.25;
-export const PAPER_LEVEL = 0.8;
+const MIN_LEVEL_RANGE = 0.2;
+const PAPER_LEVEL = 0.8;
+/** Multiples of the golden ratio spread evenly and never line up with the image's rows. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-function getQuantiles(values: Float32Array, fractions: number[]): number[] {
-  const stride = values.length / QUANTILE_SAMPLE_COUNT;
-  const samples = new Float32Array(QUANTILE_SAMPLE_COUNT)
-    .map((_, index) => values[Math.floor((index + ((index * 0.618) % 1)) * stride)])
-    .filter((value) => !Number.isNaN(value))
-    .sort();
-  return fractions.map((fraction) => samples[Math.floor(fraction * (samples.length - 1))]);
+function sampleLevels(pixels: Float32Array, sampleCount: number): number[] {
+  const levels: number[] = [];
+  for (let index = 0; index < sampleCount; index++) {
+    const level = pixels[Math.floor(index * GOLDEN_RATIO * pixels.length) % pixels.length];
+    if (!Number.isNaN(level)) levels.push(level);
+  }
+  return levels;
 }
 
-/** Stretches the contrast and inverts light-on-dark print. NaN pixels become background. */
-function normalizeLevels(pixels: Float32Array): Float32Array {
-  const [low, median, high] = getQuantiles(pixels, [CLIPPED_FRACTION, 0.5, 1 - CLIPPED_FRACTION]);
+/** Stretches the contrast and inverts light-on-dark print, in place. NaN becomes background. */
+function normalizeLevels(pixels: Float32Array): void {
+  const levels = sampleLevels(pixels, SAMPLE_COUNT);
+  const low = getQuantile(levels, CLIPPED_FRACTION);
+  const high = getQuantile(levels, 1 - CLIPPED_FRACTION);
+  // Bold print can cover most of a line, so the rows above and below it get extra weight.
+  const borderLength = Math.ceil(BORDER_ROW_FRACTION * pixels.length);
+  const topLevels = sampleLevels(pixels.subarray(0, borderLength), SAMPLE_COUNT / 2);
+  const bottomLevels = sampleLevels(pixels.subarray(-borderLength), SAMPLE_COUNT / 2);
+  const background = getQuantile(levels.concat(topLevels, bottomLevels), 0.5);
+
   const middle = (low + high) / 2;
-  // Most pixels are background, so the median lies on its side of the range.
-  const polarity = median < middle ? -1 : 1;
-  const gain = (polarity * 2) / Math.max(high - low, MIN_LEVEL_RANGE);
-  return pixels.map((level) => {
-    const stretchedLevel = ((Number.isNaN(level) ? median : level) - middle) * gain;
-    return PAPER_LEVEL * Math.max(-1, Math.min(1, stretchedLevel));
-  });
+  const gain = (background < middle ? -2 : 2) / Math.max(high - low, MIN_LEVEL_RANGE);
+  for (let index = 0; index < pixels.length; index++) {
+    const level = Number.isNaN(pixels[index]) ? background : pixels[index];
+    pixels[index] = PAPER_LEVEL * clamp((level - middle) * gain, -1, 1);
+  }
 }
 
 /** Returns the bilinearly interpolated level at (`x`, `y`), or NaN outside the image. */
@@ -57,11 +67,12 @@ export function extractRegion(image: GrayImage, region: Region, size: Size): Gra
     const rowStart = Math.floor(row / oversampling) * width;
     for (let column = 0; column < columnCount; column++) {
       const offsetX = ((column + 0.5) / columnCount - 0.5) * region.width;
-      const x = region.centerX + offsetX * cosine - offsetY * sine - 0.5;
-      const y = region.centerY + offsetX * sine + offsetY * cosine - 0.5;
+      const x = region.center.x + offsetX * cosine - offsetY * sine - 0.5;
+      const y = region.center.y + offsetX * sine + offsetY * cosine - 0.5;
       pixels[rowStart + Math.floor(column / oversampling)] +=
         interpolateLevel(image, x, y) / (oversampling * oversampling);
     }
   }
-  return { width, height, pixels: normalizeLevels(pixels) };
+  normalizeLevels(pixels);
+  return { width, height, pixels };
 }
