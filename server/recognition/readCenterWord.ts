@@ -1,4 +1,4 @@
-import { clamp } from '../../src/lib/page/detection/statistics';
+import { clamp } from '../../src/lib/page/geometry';
 import { decodeWord } from './decodeWord';
 import type { Distribution } from './distribution';
 import { decodeBestPath, FRAME_WIDTH, parseFrames } from './frames';
