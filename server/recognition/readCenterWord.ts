@@ -1,9 +1,9 @@
-import { clamp } from '../../src/lib/page/geometry';
+import { clamp, getDistance } from '../../src/lib/page/geometry';
 import { decodeWord } from './decodeWord';
 import type { Distribution } from './distribution';
 import { decodeBestPath, FRAME_WIDTH, parseFrames } from './frames';
 import { extractRegion } from './extractRegion';
-import { getAxisPoint, getDistance, getImageCenter } from './regions';
+import { getAxisPoint, getImageCenter } from './regions';
 import { rescoreSpaces } from './rescoreSpaces';
 import type { GrayImage, Region, RunModel } from './types';
 

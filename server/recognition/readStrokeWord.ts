@@ -1,3 +1,4 @@
+import { getDistance } from '../../src/lib/page/geometry';
 import type { Point } from '../../src/lib/page/types';
 import { findConnectedPixels } from './findConnectedPixels';
 import { extractRegion } from './extractRegion';
@@ -5,7 +6,6 @@ import {
   findNearest,
   fitRegion,
   getCenteredRegion,
-  getDistance,
   getImageCenter,
   getPrincipalAngle,
   toRegionPoint,

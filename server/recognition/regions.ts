@@ -2,10 +2,6 @@ import { getMean } from '../../src/lib/page/detection/statistics';
 import type { Point, Size } from '../../src/lib/page/types';
 import type { Region } from './types';
 
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 export function findNearest<Item>(
   items: Item[],
   measureDistance: (item: Item) => number,
