@@ -2,7 +2,7 @@ import { queueMissingWord } from '../../src/lib/store/missingWords';
 import { addTestProfile } from '../support/addTestProfile';
 import { MISSING_WORDS_EMAIL } from '../support/startTestBackend';
 import { expectNoAxeViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { expect, FAILED_REQUEST_PATTERN, test } from './support/fixtures';
 import {
   getButton,
   launchAsReader,
