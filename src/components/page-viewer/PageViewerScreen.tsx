@@ -27,7 +27,7 @@ function PageLoader({ record }: { record: PageCapture }): ReactNode {
   if (page === 'missing') {
     return (
       <UnavailablePage
-        title="The photo of this page is gone"
+        title="The picture of this page is gone"
         message="Go back and take a new one."
       />
     );

@@ -1,5 +1,6 @@
 import { getBottom, getCenter, getCenterX, getOverlapX } from './detection/boxes';
 import { getQuantile } from './detection/statistics';
+import { clamp } from './geometry';
 import { findGuideLine, type LineGuide } from './lineGuide';
 import { getBlockLines, getLineBounds } from './textLines';
 import type { PageLayout, TextLine } from './types';
@@ -53,13 +54,17 @@ function revealGuide(
     top: band.top * height,
     bottom: (1 - band.bottom) * height,
   });
-  // The page scrolls past its bottom edge only for a line that is at that edge.
+  // Scrolling stops at the page's edges, unless the card of the last line would have no room.
   const { scale } = revealed;
   const contentHeight = Math.max(
     layout.height * scale,
     getBottom(box) * scale + viewport.overscroll,
   );
-  const y = Math.max(revealed.y, Math.min(transform.y, height - contentHeight));
+  const y = clamp(
+    revealed.y,
+    Math.min(transform.y, height - contentHeight),
+    Math.max(transform.y, 0),
+  );
   // Between lines there is no start or end to show.
   return { scale, x: line ? revealed.x : transform.x, y };
 }
@@ -99,7 +104,10 @@ function zoomToColumn(
   const zoomed = zoomAtPoint(transform, viewport, focus, scale);
   const centerX = (LINE_START_MARGIN + viewport.width - LINE_END_MARGIN) / 2;
   const x = centerX - getCenterX(getLineBounds(columnLines)) * zoomed.scale;
-  return clampTransform({ ...zoomed, x }, viewport);
+  // The page fills the viewport's height if it can, and is centered otherwise.
+  const slack = viewport.height - layout.height * zoomed.scale;
+  const y = slack > 0 ? slack / 2 : clamp(zoomed.y, slack, 0);
+  return clampTransform({ ...zoomed, x, y }, viewport);
 }
 
 function isSameColumn(layout: PageLayout, previousLine: TextLine, line: TextLine): boolean {

@@ -1,6 +1,6 @@
 import { getCenterX, getCenterY, getOverlapArea, getRight } from './detection/boxes';
 import { addOffset, clamp, getBoxDistance, getDistance } from './geometry';
-import { getEdgeY, type LineEdge } from './overlayGeometry';
+import type { LineEdge } from './overlayGeometry';
 import {
   getBlockLines,
   getLineBounds,

@@ -64,16 +64,23 @@ function clampScale(scale: number, viewport: Viewport): number {
   return clamp(scale, minScale, MAX_ZOOM * getFitScale(viewport));
 }
 
-/** Keeps the page in view, and centered along an axis on which it is smaller than the viewport. */
+/**
+ * Keeps the page over the area that it has when it is whole and centered. A tighter limit would
+ * slide the words from under the fingers during a pinch.
+ */
 export function clampTransform(transform: ViewTransform, viewport: Viewport): ViewTransform {
   const { pageSize, overscroll, bottomInset } = viewport;
   const scale = clampScale(transform.scale, viewport);
-  const clampOffset = (offset: number, slack: number, endInset: number): number =>
-    clamp(offset, Math.min(slack / 2, slack - endInset - overscroll), Math.max(slack / 2, 0));
+  const restingScale = Math.min(scale, getFitScale(viewport));
+  const clampOffset = (offset: number, side: keyof Size, endInset: number): number => {
+    const margin = (viewport[side] - pageSize[side] * restingScale) / 2;
+    const endMargin = Math.max(margin, endInset + overscroll);
+    return clamp(offset, viewport[side] - endMargin - pageSize[side] * scale, margin);
+  };
   return {
     scale,
-    x: clampOffset(transform.x, viewport.width - pageSize.width * scale, 0),
-    y: clampOffset(transform.y, viewport.height - pageSize.height * scale, bottomInset),
+    x: clampOffset(transform.x, 'width', 0),
+    y: clampOffset(transform.y, 'height', bottomInset),
   };
 }
 

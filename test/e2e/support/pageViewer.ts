@@ -99,7 +99,7 @@ export async function tapWord(page: Page, labels: PageLabels, text: string, tapC
 export async function openPageBeforeDetection(page: Page, name: SamplePageName) {
   await startWithReader(page);
   const cacheRequest = await page.evaluateHandle((layoutSuffix) => {
-    const request = {};
+    const request = {} as IDBRequest;
     const { get } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.get = function (key) {
       return String(key).endsWith(layoutSuffix) ? request : get.call(this, key);
@@ -111,6 +111,7 @@ export async function openPageBeforeDetection(page: Page, name: SamplePageName) 
   await waitUntilStill(page);
   return {
     labels: readSampleLabels(name),
-    finishDetection: () => cacheRequest.evaluate((request) => request.onsuccess()),
+    finishDetection: () =>
+      cacheRequest.evaluate((request) => request.onsuccess?.(new Event('success'))),
   };
 }

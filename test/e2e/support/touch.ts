@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 import type { Box, Point } from '../../../src/lib/page/types';
@@ -18,15 +20,19 @@ export async function openTouchscreen(page: Page) {
   return {
     pressFingers: (points: Point[]) => dispatchTouch('touchStart', points),
     releaseFingers: () => dispatchTouch('touchEnd', []),
-    async moveFingers(targets: Point[], stepCount = DEFAULT_STEP_COUNT) {
+    /** Each step waits until the page has handled the last, unless `intervalMs` sets the pace. */
+    async moveFingers(targets: Point[], stepCount = DEFAULT_STEP_COUNT, intervalMs?: number) {
       const origins = fingers;
+      const dispatches = [];
       for (let step = 1; step <= stepCount; step++) {
         const points = origins.map(({ x, y }, index) => ({
           x: x + ((targets[index].x - x) * step) / stepCount,
           y: y + ((targets[index].y - y) * step) / stepCount,
         }));
-        await dispatchTouch('touchMove', points);
+        dispatches.push(dispatchTouch('touchMove', points));
+        await (intervalMs === undefined ? dispatches.at(-1) : setTimeout(intervalMs));
       }
+      await Promise.all(dispatches);
     },
   };
 }
