@@ -101,7 +101,9 @@ test('a full card takes the new word once a known word is removed', async ({ pag
   ]);
 });
 
-test('a full card with no known word says so and offers the card', async ({ page }) => {
+test('a full card with no known word says so and offers the card, which scrolls to its end', async ({
+  page,
+}) => {
   await startWithCard(page, createFillerWords(MAX_CARD_WORD_COUNT));
   await openTypeScreen(page);
   await submitWord(page, 'sunshine');
@@ -109,4 +111,10 @@ test('a full card with no known word says so and offers the card', async ({ page
   await expect(page.getByText(/no known words to remove yet/)).toBeVisible();
   await tapButton(page, 'Open my card');
   await expect(getButton(page, `word${MAX_CARD_WORD_COUNT - 1}`)).toBeVisible();
+
+  await getButton(page, `word${MAX_CARD_WORD_COUNT - 1}`).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(getButton(page, 'word0')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
 });

@@ -7,7 +7,7 @@ import { useKeyRepeat } from '../../hooks/keyboard/useKeyRepeat';
 import { usePalette } from '../../hooks/usePalette';
 import { useStudent } from '../../hooks/useStudent';
 import { playPressHaptic } from '../../lib/platform/haptics';
-import { BACKSPACE_KEY } from '../../lib/typing/typedWord';
+import { BACKSPACE_KEY } from '../../lib/typing/keyRows';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 

@@ -57,6 +57,6 @@ export function WordActions({ entry, hasPageButton }: WordActionsProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { height: controlSizes.childButton, flexDirection: 'row', gap: spacing.xs },
-  button: { flexGrow: 1, paddingVertical: 0 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xxs, paddingVertical: 0 },
   shrinkable: { flexShrink: 1 },
 });

@@ -1,13 +1,8 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { dismissToast, displayToast } from '../../lib/store/toast';
-import { SUBMIT_KEY } from '../../lib/typing/keyRows';
-import {
-  BACKSPACE_KEY,
-  hasLetter,
-  keepWordCharacters,
-  MAX_WORD_LENGTH,
-} from '../../lib/typing/typedWord';
+import { BACKSPACE_KEY, SUBMIT_KEY } from '../../lib/typing/keyRows';
+import { hasLetter, keepWordCharacters, MAX_WORD_LENGTH } from '../../lib/typing/typedWord';
 import { useKeyDown } from '../useKeyDown';
 import { useSpokenMessage } from '../useSpokenMessage';
 

@@ -52,19 +52,20 @@ function createSlideGesture(
   const boundaries = parts
     .slice(1)
     .map((part) => getLetterBoxes(layout, part.letterIndexes)[0].startProgress);
-  let previousIndex: number | null = null;
+  // An object, because the worklet transform gives each callback its own copy of a variable.
+  const slide: { partIndex: number | null } = { partIndex: null };
 
   function handleMove({ x }: { x: number }): void {
     const position = clamp((x - (layout.width - trackWidth) / 2) / trackWidth, 0, 1);
     const partIndex = boundaries.filter((boundary) => boundary <= position).length;
     progress.set(position);
-    if (previousIndex === null || partIndex < previousIndex) {
+    if (slide.partIndex === null || partIndex < slide.partIndex) {
       player.playCues([cues[partIndex]], pace);
-    } else if (partIndex > previousIndex) {
+    } else if (partIndex > slide.partIndex) {
       // Queued, so that a fast slide skips no sound and cuts none short.
-      player.enqueueCues(cues.slice(previousIndex + 1, partIndex + 1), pace);
+      player.enqueueCues(cues.slice(slide.partIndex + 1, partIndex + 1), pace);
     }
-    previousIndex = partIndex;
+    slide.partIndex = partIndex;
   }
 
   return Gesture.Pan()
@@ -73,7 +74,7 @@ function createSlideGesture(
     .onBegin(handleMove)
     .onUpdate(handleMove)
     .onFinalize(() => {
-      previousIndex = null;
+      slide.partIndex = null;
     });
 }
 

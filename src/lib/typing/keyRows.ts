@@ -1,6 +1,6 @@
 import type { KeyboardLayout } from '../store/profiles';
-import { BACKSPACE_KEY } from './typedWord';
 
+export const BACKSPACE_KEY = 'Backspace';
 export const SUBMIT_KEY = 'Enter';
 
 export interface KeySlot {

@@ -1,8 +1,5 @@
 export const MAX_WORD_LENGTH = 30;
 
-/** The `KeyboardEvent.key` value, which is also the key's accessible label. */
-export const BACKSPACE_KEY = 'Backspace';
-
 /** Returns the letters, apostrophes and hyphens of `text`, in lower case and without accents. */
 export function keepWordCharacters(text: string): string {
   return text

@@ -1,5 +1,8 @@
 import { CELL_HEIGHT, type LetterCell, LINE_PADDING, type WordLayout } from './layOutWord';
 
+/** In ems, on a side of a box that has no neighbouring letter to keep clear of. */
+const LINE_END_PADDING = 0.04;
+
 /** The bounds of adjacent letters on one line. */
 export interface LetterBox {
   cells: LetterCell[];
@@ -27,14 +30,16 @@ function createBox(layout: WordLayout, cells: LetterCell[]): LetterBox {
   const { lineIndex, left, glyphLeft } = cells[0];
   const { right, glyphRight } = cells[cells.length - 1];
   const lineCells = layout.cells.filter((cell) => cell.lineIndex === lineIndex);
-  const padding = cells.length === lineCells.length ? LINE_PADDING * layout.fontSize : 0;
+  const endPadding = cells.length === lineCells.length ? LINE_PADDING : LINE_END_PADDING;
+  const paddingLeft = cells[0] === lineCells[0] ? endPadding * layout.fontSize : 0;
+  const paddingRight = cells.at(-1) === lineCells.at(-1) ? endPadding * layout.fontSize : 0;
   return {
     cells,
     glyphLeft,
     glyphRight,
-    left: left - padding,
+    left: left - paddingLeft,
     top: lineIndex * layout.lineHeight,
-    width: right - left + 2 * padding,
+    width: paddingLeft + right - left + paddingRight,
     height: CELL_HEIGHT * layout.fontSize,
     startProgress: getProgress(layout, lineIndex, left),
     endProgress: getProgress(layout, lineIndex, right),

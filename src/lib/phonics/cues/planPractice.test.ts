@@ -20,6 +20,9 @@ test.each([
   expect(labels.join(' ')).toBe(expected);
 });
 
-test.each(['I', 'a', 'eye'])('"%s" has no part, since its one sound is the word', async (word) => {
-  expect(planPracticeParts(await findTestEntry(word), true)).toEqual([]);
-});
+test.each(['I', 'a', 'eye', 'the'])(
+  '"%s" has no part, since its first sound says the word',
+  async (word) => {
+    expect(planPracticeParts(await findTestEntry(word), true)).toEqual([]);
+  },
+);

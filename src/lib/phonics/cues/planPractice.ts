@@ -17,7 +17,9 @@ export function planPracticeParts(entry: DictionaryEntry, phonogramsAsUnit: bool
   const syllables = getSyllableGroups(entry);
   if (syllables.length > 1) return syllables.map(createGroupPart);
   const [{ sounds }] = syllables;
-  return sounds.length > 1 ? createSoundParts(entry.word, sounds, phonogramsAsUnit) : [];
+  // An engine adds "uh" to a lone consonant, so the th of "the" is already the word.
+  const isOneUtterance = sounds.slice(1).every(({ phonemes }) => phonemes.join(' ') === 'AH');
+  return isOneUtterance ? [] : createSoundParts(entry.word, sounds, phonogramsAsUnit);
 }
 
 export function splitIntoTiles(word: string, parts: WordPart[]): Tile[] {
