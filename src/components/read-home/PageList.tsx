@@ -15,7 +15,8 @@ import { PageRow } from './PageRow';
 
 /** Rows are mounted within this many screen heights, centred on the visible one. */
 const WINDOW_SIZE = 5;
-const BATCH_ROW_COUNT = 4;
+/** As many as mount within one frame. */
+const BATCH_ROW_COUNT = 2;
 
 /** The active student's pages, newest first, scrolling together with `header`. */
 export function PageList({ header }: { header: ReactNode }): ReactNode {

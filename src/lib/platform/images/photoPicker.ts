@@ -7,6 +7,9 @@ import { openPickerOwnerStore } from '../../store/pickerOwner';
 
 // Only an asset's URI is used. Its size can be 0, and the system's decoder reads HEIC.
 
+/** iOS gives its result while the picker is still closing, when no dialog can be presented. */
+const DISMISSAL_DURATION_MS = 500;
+
 export function createPhotoPicker(database: LocalDatabase): PhotoPicker {
   function setOwnerId(studentId: string | null): void {
     if (Platform.OS === 'android') openPickerOwnerStore(database).updateValue(() => studentId);
@@ -19,6 +22,8 @@ export function createPhotoPicker(database: LocalDatabase): PhotoPicker {
         const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
         return assets?.[0].uri ?? null;
       } finally {
+        if (Platform.OS === 'ios')
+          await new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
         setOwnerId(null);
       }
     },
