@@ -8,6 +8,7 @@ import type { MailContent } from './mailer';
 import { renderReportHtml, renderReportText, type ReportView } from './reportTemplates';
 import { findSharedPatterns } from './sharedPatterns';
 
+const LOOKUP_BATCH_SIZE = 50;
 const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
 const DOMAIN_DOT = /[.。．](?=\p{L}{2})/gu;
 
@@ -42,8 +43,11 @@ export async function renderReportMail(
 ): Promise<MailContent> {
   const words = report.words.toSorted((left, right) => right.count - left.count);
   const wordEntries: WordEntries[] = [];
-  for (const word of words) {
-    wordEntries.push(await findWordEntries(word, dictionary));
+  for (let index = 0; index < words.length; index += LOOKUP_BATCH_SIZE) {
+    const batch = words.slice(index, index + LOOKUP_BATCH_SIZE);
+    wordEntries.push(
+      ...(await Promise.all(batch.map((word) => findWordEntries(word, dictionary)))),
+    );
     // Yields the event loop, so that a long report does not delay recognition.
     await setImmediate();
   }
