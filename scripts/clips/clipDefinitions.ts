@@ -93,9 +93,9 @@ function defineStop(phones: string, range: TimeRange): ClipDefinition {
 function defineSyllable(
   phones: string,
   range: TimeRange,
-  { gain = 0, stretch = 1.3 } = {},
+  { gain = 0, stretch = 1.3, voice = 'rms' }: Partial<CarrierLayer & { gain: number }> = {},
 ): ClipDefinition {
-  const source: CarrierLayer = { kind: 'carrier', voice: 'rms', phones, stretch, range };
+  const source: CarrierLayer = { kind: 'carrier', voice, phones, stretch, range };
   return { layers: [{ source, gain }], fadeIn: 0.02, fadeOut: 0.05 };
 }
 
@@ -170,5 +170,9 @@ export const CLIP_DEFINITIONS: Record<string, ClipDefinition> = {
   'ZH ER': defineSyllable('eh1 zh er1', [0, 0.5]),
   'DH ER': defineSyllable('ah1 dh er1', [0, 0.45]),
   'B Y UW': defineSyllable('pau b y uw1', [0, 0.42]),
+  'UH K': defineSyllable('hh uh1 k', [0, 0.45], { gain: -3, stretch: 2.6 }),
+  'UH D': defineSyllable('hh uh1 d', [0, 0.34], { gain: -2 }),
+  'UH T': defineSyllable('hh uh1 t', [0, 0.38], { gain: -3, stretch: 2.8 }),
+  'AE S': defineSyllable('hh ae1 s', [0, 0.45], { gain: -3, stretch: 1.6, voice: 'kal16' }),
   'K S': defineSyllable('ah1 k s', [0, 0.3], { gain: WEAK_NOISE_GAIN }),
 };

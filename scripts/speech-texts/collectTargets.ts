@@ -1,5 +1,6 @@
 import { createPossessiveEntry } from '../../src/lib/dictionary/composeEntries';
 import type { StoredEntry } from '../../src/lib/dictionary/packedEntry';
+import { listPhonemes } from '../../src/lib/dictionary/soundUnits';
 import type { SoundUnit } from '../../src/lib/dictionary/types';
 import { isVowelPhoneme } from '../../src/lib/phonics/phonemes';
 import { getSpeechTextKey } from '../../src/lib/phonics/speechTextKey';
@@ -14,13 +15,9 @@ export interface SpeechTarget {
   homophone?: string;
 }
 
-function getPhonemes(units: readonly SoundUnit[]): string[] {
-  return units.flatMap((unit) => unit.phoneme.match(/\w+/g) ?? []);
-}
-
 /** Returns the syllable, its rime, its onset cluster and its units such as "ar" and "tion". */
 function getSyllableParts(units: SoundUnit[]): string[][] {
-  const unitPhonemes = units.map((unit) => getPhonemes([unit]));
+  const unitPhonemes = units.map((unit) => listPhonemes([unit]));
   const vowelUnitIndex = unitPhonemes.findIndex((unit) => unit.some(isVowelPhoneme));
   // A word such as "psst" is played from clips, with no vowel added.
   if (vowelUnitIndex < 0) return [];
@@ -35,7 +32,7 @@ function getHeteronymTargets({ word, units, examplePhrase }: StoredEntry): Speec
   return getHeteronymReadings(word.toLowerCase())
     .filter((reading) => reading.examplePhrase === examplePhrase)
     .map((reading) => ({
-      syllables: units.map(getPhonemes),
+      syllables: units.map(listPhonemes),
       stressedIndex: reading.phonemes.replace(/\D/g, '').indexOf('1'),
     }));
 }
@@ -61,7 +58,7 @@ export function collectTargets(entries: readonly StoredEntry[]): Map<string, Spe
     }
   }
   for (const { word, units } of entries.filter(isUnambiguousCommonWord)) {
-    const target = targets.get(getSpeechTextKey(units.map(getPhonemes)));
+    const target = targets.get(getSpeechTextKey(units.map(listPhonemes)));
     if (target) target.homophone ??= word;
   }
   return targets;

@@ -12,6 +12,7 @@ const ROUND_BOUNDARIES = [0, 1, 4, 20, Infinity];
 /** Pronunciations that are equally standard in American English, such as "carry" with EH. */
 const ACCEPTED_VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/AE R/, 'EH R'],
+  [/AH R/, 'ER'],
   [/AO(?! R)/, 'AA'],
   [/(Y|CH|JH|SH) UH R/, '$1 ER'],
   [/Y AH$/, 'Y UW'],

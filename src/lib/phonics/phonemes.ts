@@ -78,8 +78,20 @@ export const SOUNDS: readonly Sound[] = [
   ...createSounds(CONSONANT_ROWS, 'consonant'),
 ];
 
-/** Common syllables and units that no text gives on every engine; each has a clip of its own. */
-export const CLIP_BLENDS = ['IH D', 'IH JH', 'ZH AH N', 'ZH ER', 'DH ER', 'B Y UW', 'K S'];
+/** Common syllables, rimes and units that no text gives on every engine; each has its own clip. */
+export const CLIP_BLENDS = [
+  'IH D',
+  'IH JH',
+  'ZH AH N',
+  'ZH ER',
+  'DH ER',
+  'B Y UW',
+  'UH K',
+  'UH D',
+  'UH T',
+  'AE S',
+  'K S',
+];
 
 const SOUNDS_BY_PHONEME = new Map(SOUNDS.map((sound) => [sound.phoneme, sound]));
 

@@ -70,7 +70,7 @@ const OPEN_VOWEL_SPELLINGS: SpellingTable = {
   ER: 'ur er ir urr',
   EY: 'ay ey eigh',
   IH: 'ih ihh i',
-  IY: 'ee ea y',
+  IY: 'ee ea y eeh',
   OW: 'oh oe o ow',
   OY: 'oy oi',
   UH: 'oo uh',
