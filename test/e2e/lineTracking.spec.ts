@@ -51,11 +51,11 @@ test('the tracker card follows a drag, and keeps its colour, opacity, line and z
   const { scale } = await getPageTransform(page, labels);
   const distance = (labels.lines[3].box.y - labels.lines[0].box.y) * scale + 10;
   const touchscreen = await openTouchscreen(page);
-  await touchscreen.pressFingers([start]);
-  await touchscreen.moveFingers([addOffset(start, { x: 0, y: 40 })]);
-  const restingHand = { x: 40, y: 700 };
-  await touchscreen.pressFingers([addOffset(start, { x: 0, y: 40 }), restingHand]);
-  await touchscreen.moveFingers([addOffset(start, { x: 30, y: distance }), restingHand]);
+  const restingThumb = { x: 10, y: 700 };
+  await touchscreen.pressFingers([restingThumb]);
+  await touchscreen.restFingers();
+  await touchscreen.pressFingers([restingThumb, start]);
+  await touchscreen.moveFingers([restingThumb, addOffset(start, { x: 30, y: distance })]);
   await expect
     .poll(async () => (await getElementCenter(card)).y)
     .toBeCloseTo(start.y + distance, 0);

@@ -84,7 +84,7 @@ test('a drag, two fingers or a resting hand never opens the window', async ({ pa
         .moveFingers([addOffset(point, { x: 40, y: 0 })])
         .then(() => touchscreen.moveFingers([point])),
     () => touchscreen.pressFingers([point, addOffset(point, { x: 30, y: 0 })]),
-    () => page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 700))),
+    () => touchscreen.restFingers(),
   ];
   for (const continueTouch of touchActions) {
     await touchscreen.pressFingers([point]);

@@ -7,6 +7,7 @@ import { useOverlayDrag } from '../../hooks/page-viewer/useOverlayDrag';
 import { type PageTouchHandlers, usePageGesture } from '../../hooks/page-viewer/usePageGesture';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { useWheelZoom } from '../../hooks/page-viewer/useWheelZoom';
+import { useBrowserDragGuard } from '../../hooks/useBrowserDragGuard';
 import { usePalette } from '../../hooks/usePalette';
 import { LinePointer } from './LinePointer';
 import { getPageImageStyle, PageImage } from './PageImage';
@@ -26,7 +27,14 @@ export function PageCanvas({ viewer, touchHandlers, onImageLoad }: PageCanvasPro
   const { viewport, animatedTransform } = pageTransform;
   const frame = viewer.wordWindow.selection && viewer.wordWindow.animatedFrame;
   const overlayDrag = useOverlayDrag(viewer);
-  const gesture = usePageGesture({ viewport, animatedTransform, ...touchHandlers, ...overlayDrag });
+  const { attachGuard, setIsDragging } = useBrowserDragGuard();
+  const gesture = usePageGesture({
+    viewport,
+    animatedTransform,
+    setIsDragging,
+    ...touchHandlers,
+    ...overlayDrag,
+  });
   const imageStyle = useAnimatedStyle(() => getPageImageStyle(animatedTransform.get()));
   const canvasRef = useRef<View>(null);
   useWheelZoom(canvasRef, pageTransform);
@@ -34,7 +42,7 @@ export function PageCanvas({ viewer, touchHandlers, onImageLoad }: PageCanvasPro
   return (
     <View ref={canvasRef} style={[styles.canvas, { backgroundColor: usePalette().surface }]}>
       <GestureDetector gesture={gesture}>
-        <View style={styles.canvas}>
+        <View ref={attachGuard} style={styles.canvas}>
           <PageImage
             testID="page-image"
             label="Your page"

@@ -36,6 +36,8 @@ export function PageImage({
         accessibilityLabel={label}
         source={{ uri }}
         resizeMode="stretch"
+        // Android otherwise halves an image that is over 2048 pixels.
+        resizeMethod="none"
         fadeDuration={0}
         style={{ width: record.width / PIXEL_RATIO, height: record.height / PIXEL_RATIO }}
       />

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { cornerRadii, spacing } from '../../design/dimensions';
-import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { HINTS, useFirstUseHint } from '../../hooks/page-viewer/useFirstUseHint';
+import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { usePalette } from '../../hooks/usePalette';
 import { toScreenPoint } from '../../lib/page/viewTransform';
 import { AppText } from '../AppText';

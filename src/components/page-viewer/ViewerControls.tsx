@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layoutSizes, spacing } from '../../design/dimensions';
-import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { HINTS } from '../../hooks/page-viewer/useFirstUseHint';
+import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

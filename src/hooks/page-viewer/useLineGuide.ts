@@ -8,6 +8,8 @@ import {
 } from 'react-native-reanimated';
 
 import { durations } from '../../design/motion';
+import { padBox } from '../../lib/page/geometry';
+import { followDrop, followStep, zoomToGuide } from '../../lib/page/guideScrolling';
 import {
   dropPointer,
   dropTracker,
@@ -16,11 +18,9 @@ import {
   type LineGuide,
   stepGuide,
 } from '../../lib/page/lineGuide';
-import { padBox } from '../../lib/page/geometry';
 import type { ViewerLayout } from '../../lib/page/loadPageLayout';
 import type { LineEdge } from '../../lib/page/overlayGeometry';
 import type { Box, Point } from '../../lib/page/types';
-import { followDrop, followStep, zoomToGuide } from '../../lib/page/guideScrolling';
 import { getVisibleBox } from '../../lib/page/viewTransform';
 import type { PageTransform } from './usePageTransform';
 import type { SavedPageView } from './useSavedPageView';

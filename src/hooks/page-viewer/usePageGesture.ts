@@ -1,4 +1,9 @@
-import { type ComposedGesture, Gesture, type TouchData } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  Gesture,
+  type GestureTouchEvent,
+  type TouchData,
+} from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -27,67 +32,103 @@ export interface PageTouchHandlers {
 interface PageGestureOptions extends PageTouchHandlers, OverlayDrag {
   viewport: Viewport;
   animatedTransform: SharedValue<ViewTransform>;
+  setIsDragging: (isDragging: boolean) => void;
 }
 
-function getCentroid(touches: TouchData[]): Point {
+interface Press {
+  time: number;
+  /** A finger `besideRestingHand` can drag an overlay, but cannot tap: it may be part of that hand. */
+  kind: 'single' | 'pinch' | 'besideRestingHand';
+}
+
+function classifyPress({ allTouches, changedTouches }: GestureTouchEvent, previous: Press): Press {
+  'worklet';
+  const time = Date.now();
+  if (allTouches.length === 1) return { time, kind: 'single' };
+  const isHandResting =
+    allTouches.length > changedTouches.length && time - previous.time > MAX_TAP_DURATION_MS;
+  return { time, kind: isHandResting ? 'besideRestingHand' : 'pinch' };
+}
+
+function getFocus(touches: TouchData[]): Point & { touchCount: number } {
   'worklet';
   const sum = touches.reduce(addOffset, { x: 0, y: 0 });
-  return { x: sum.x / touches.length, y: sum.y / touches.length };
+  return { x: sum.x / touches.length, y: sum.y / touches.length, touchCount: touches.length };
 }
 
 /**
- * Returns the one gesture of the page and its overlays. Overlays are hit-tested instead of having
- * nested gestures, so that a tap or a pinch works the same on top of them. All runs on the UI thread.
+ * Returns the one gesture of the page and its overlays, which runs on the UI thread. Overlays are
+ * hit-tested instead of having nested gestures, so that a tap or a pinch also works on top of them.
  */
 export function usePageGesture(options: PageGestureOptions): ComposedGesture {
   const { viewport, animatedTransform, onTouchStart, onTouchEnd, onTap } = options;
-  const { grabOverlay, moveOverlay, releaseOverlay } = options;
-  const mode = useSharedValue<'undecided' | 'page' | 'overlay'>('undecided');
-  /** The finger that is on an overlay, if any. */
+  const { grabOverlay, moveOverlay, releaseOverlay, setIsDragging } = options;
+  const isDragging = useSharedValue(false);
+  /** The finger that is on an overlay; null when a drag moves the page. */
   const overlayTouchId = useSharedValue<number | null>(null);
-  const isMultiTouch = useSharedValue(false);
+  const latestPress = useSharedValue<Press>({ time: 0, kind: 'single' });
   /** Unlike a pinch event's focal point, this is relative to the viewport on every platform. */
-  const centroid = useSharedValue({ x: 0, y: 0 });
+  const focus = useSharedValue({ x: 0, y: 0, touchCount: 0 });
+
+  function startDrag(): void {
+    'worklet';
+    isDragging.set(true);
+    scheduleOnRN(setIsDragging, true);
+  }
+
+  function movePage(touches: TouchData[]): void {
+    'worklet';
+    const [previous, current] = [focus.get(), getFocus(touches)];
+    focus.set(current);
+    // The focus jumps when a finger lifts.
+    if (current.touchCount !== previous.touchCount) return;
+    const offset = { x: current.x - previous.x, y: current.y - previous.y };
+    animatedTransform.set(clampTransform(addOffset(animatedTransform.get(), offset), viewport));
+  }
 
   const pan = Gesture.Pan()
     .minDistance(TAP_SLOP)
     .averageTouches(true)
     .onBegin(() => scheduleOnRN(onTouchStart))
-    .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
-      isMultiTouch.set(numberOfTouches > 1);
-      // A hand that comes to rest on the screen does not interrupt a drag.
-      if (mode.get() !== 'undecided') return;
-      overlayTouchId.set(numberOfTouches === 1 && grabOverlay(touch) ? touch.id : null);
+    .onTouchesDown((event) => {
+      latestPress.set(classifyPress(event, latestPress.get()));
+      focus.set(getFocus(event.allTouches));
+      if (isDragging.get()) return;
+      const [touch] = event.changedTouches;
+      overlayTouchId.set(
+        latestPress.get().kind !== 'pinch' && grabOverlay(touch) ? touch.id : null,
+      );
     })
-    .onStart(() => mode.set(overlayTouchId.get() === null ? 'page' : 'overlay'))
+    .onStart(startDrag)
     .onTouchesMove(({ allTouches }) => {
-      centroid.set(getCentroid(allTouches));
-      const touch = allTouches.find(({ id }) => id === overlayTouchId.get());
-      if (touch && mode.get() === 'overlay') moveOverlay(touch);
-    })
-    .onChange(({ changeX: x, changeY: y }) => {
-      if (mode.get() !== 'page') return;
-      animatedTransform.set(clampTransform(addOffset(animatedTransform.get(), { x, y }), viewport));
+      if (!isDragging.get()) return;
+      const overlayTouch = allTouches.find(({ id }) => id === overlayTouchId.get());
+      if (overlayTouch) moveOverlay(overlayTouch);
+      else if (overlayTouchId.get() === null) movePage(allTouches);
     })
     .onFinalize(() => {
-      if (mode.get() === 'overlay') releaseOverlay();
-      scheduleOnRN(onTouchEnd, mode.get() === 'page' ? animatedTransform.get() : null);
-      mode.set('undecided');
+      const isOnPage = overlayTouchId.get() === null;
+      if (isDragging.get() && !isOnPage) releaseOverlay();
+      scheduleOnRN(onTouchEnd, isDragging.get() && isOnPage ? animatedTransform.get() : null);
+      scheduleOnRN(setIsDragging, false);
+      isDragging.set(false);
     });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    if (mode.get() === 'overlay') return;
-    mode.set('page');
-    const transform = animatedTransform.get();
-    const scale = transform.scale * scaleChange;
-    animatedTransform.set(zoomAtPoint(transform, viewport, centroid.get(), scale));
-  });
+  const pinch = Gesture.Pinch()
+    .onStart(startDrag)
+    .onChange(({ scaleChange }) => {
+      if (overlayTouchId.get() !== null) return;
+      const transform = animatedTransform.get();
+      const scale = transform.scale * scaleChange;
+      animatedTransform.set(zoomAtPoint(transform, viewport, focus.get(), scale));
+    });
 
   const tap = Gesture.Tap()
     .maxDistance(TAP_SLOP)
     .maxDuration(MAX_TAP_DURATION_MS)
     .onStart(({ x, y }) => {
-      if (!isMultiTouch.get()) scheduleOnRN(onTap, { x, y }, animatedTransform.get());
+      if (latestPress.get().kind === 'single')
+        scheduleOnRN(onTap, { x, y }, animatedTransform.get());
     });
 
   return Gesture.Simultaneous(pan, pinch, tap);

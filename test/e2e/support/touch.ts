@@ -5,6 +5,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { Box, Point } from '../../../src/lib/page/types';
 
 const DEFAULT_STEP_COUNT = 10;
+/** Longer than any tap. */
+const REST_DURATION_MS = 700;
 
 /** Opens a touchscreen whose fingers stay down between calls. A finger's id is its array index. */
 export async function openTouchscreen(page: Page) {
@@ -19,6 +21,11 @@ export async function openTouchscreen(page: Page) {
 
   return {
     pressFingers: (points: Point[]) => dispatchTouch('touchStart', points),
+    restFingers: () =>
+      page.evaluate(
+        (duration) => new Promise((resolve) => window.setTimeout(resolve, duration)),
+        REST_DURATION_MS,
+      ),
     releaseFingers: () => dispatchTouch('touchEnd', []),
     /** Each step waits until the page has handled the last, unless `intervalMs` sets the pace. */
     async moveFingers(targets: Point[], stepCount = DEFAULT_STEP_COUNT, intervalMs?: number) {
