@@ -60,7 +60,9 @@ function buildAbbreviationEntries(): StoredEntry[] {
   ];
 }
 
-/** Returns every entry of the dictionary. The entries of one word are adjacent, the default first. */
+/**
+ * Returns every entry of the dictionary. The entries of one word are adjacent, the default first.
+ */
 export function buildEntries(): StoredEntry[] {
   const enginePronunciations = readEnginePronunciations();
   const analyzer = createAnalyzer((word) => enginePronunciations.get(word));

@@ -13,24 +13,27 @@ export function getFinalPhoneme(phonemes: Phonemes): string {
   return phonemes.slice(phonemes.lastIndexOf(' ') + 1);
 }
 
-/**
- * Returns a key that is equal for two transcriptions that differ only where CMUdict is
- * inconsistent: stress, weak vowels, cot and caught, vowels before R, and doubled consonants.
- */
+/** Applied in order; each removes one distinction that transcribers draw inconsistently. */
+const COMPARISON_FOLDS: [pattern: RegExp, replacement: string][] = [
+  [/ER\d/g, 'R'],
+  [/(?<=(Y|CH|JH|SH|ZH) )AH0 W/g, 'UW0'], // usual
+  [/[AI]H0 (?=[LR])/g, ''], // family, camera
+  [/\b(HH (?=W)|(?<=UW\d )W )/g, ''], // white, fluid
+  [/\d/g, ''],
+  [/AH|IY/g, 'IH'], // weak vowels
+  [/AO|OW(?= R)/g, 'AA'], // cot, caught
+  [/AE R/g, 'EH R'], // marry, merry
+  [/UW R/g, 'UH R'], // poor
+  [/NG (?=[KG])/g, 'N '], // income
+  [/\b([^AEIOU ]+) \1\b/g, '$1'], // unnamed
+];
+
+/** Returns a key that is equal for two transcriptions of the same pronunciation. */
 export function getComparisonKey(phonemes: Phonemes): string {
-  return stripStress(
-    phonemes
-      .replace(/ER\d/g, 'R')
-      .replace(/(?<=(Y|CH|JH|SH|ZH) )AH0 W/g, 'UW0')
-      .replace(/[AI]H0 (?=[LR])/g, '')
-      .replace(/\b(HH (?=W)|(?<=UW\d )W )/g, ''),
-  )
-    .replace(/AH|IY/g, 'IH')
-    .replace(/AO|OW(?= R)/g, 'AA')
-    .replace(/AE R/g, 'EH R')
-    .replace(/UW R/g, 'UH R')
-    .replace(/NG (?=[KG])/g, 'N ')
-    .replace(/\b([^AEIOU ]+) \1\b/g, '$1');
+  return COMPARISON_FOLDS.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    phonemes,
+  );
 }
 
 /** Like comparing by `getComparisonKey`, but a stressed AH, IH or IY must be the same in both. */

@@ -53,7 +53,9 @@ function outranksRegularRoot(word: string, stem: string): boolean {
   return /(ics|wards)$/.test(word) && !hasPartOfSpeech(stem, 'noun', 'verb');
 }
 
-/** Returns the lookup key of the root that this reading of `word` is an inflection of, or `word`. */
+/**
+ * Returns the lookup key of the root that this reading of `word` is an inflection of, or `word`.
+ */
 export function findLemma(word: string, { segmentation, phonemes }: Analysis): string {
   const headword = VOCABULARY.get(word);
   if (headword?.isName) return headword.singular ?? word;

@@ -10,6 +10,9 @@ import type { Segmentation } from './types';
 /** Suffixes that many unrelated words happen to end in: corner, army, garden. */
 const AMBIGUOUS_SUFFIX = /^([aeiouy]|let|ling|ry|ster|ty)/;
 
+/** Suffixes that often take the stem's last consonant with them: ac|tor, cen|tral. */
+const LATINATE_SUFFIX = /^(al|or|ous|i[sz]e|ist|ism)$/;
+
 /** Returns true if `stem` is the part of speech that takes `suffix` to give `word`. */
 function canInflect(word: string, stem: string, suffix: string): boolean {
   const base = word.slice(0, -suffix.length);
@@ -49,27 +52,28 @@ export function findInflections(word: string): Segmentation[] {
   );
 }
 
+/** Judges a suffix by part of speech and frequency, where WordNet and TeX do not confirm it. */
+function isPlausibleDerivation(word: string, suffix: string, stem: string): boolean {
+  if (suffix === 'able') return hasPartOfSpeech(stem, 'verb');
+  if (!NEUTRAL_SUFFIXES.has(suffix) || !isWord(word)) return false;
+  const hasCommonerStem = getFrequency(stem) > getFrequency(word);
+  if (suffix === 'y' && hasPartOfSpeech(word, 'adjective')) {
+    // "early" is not from "earl", nor "silly" from "sill".
+    return hasCommonerStem || (isWord(stem, 35) && !/[lt]y$/.test(word));
+  }
+  return hasCommonerStem && !isWordNetHeadword(word);
+}
+
 function hasSuffixEvidence(word: string, suffix: string, { stem, boundary }: StemMatch): boolean {
   if (!isWord(stem)) return false;
   if (stem.length < 3) return suffix === "n't" || isDerivedFrom(word, stem);
   if (!AMBIGUOUS_SUFFIX.test(suffix)) return true;
-
   if (word.endsWith('ity') && !hasPartOfSpeech(word, 'adjective')) return false;
+
   const points = getHyphenationPoints(word);
   if (points.includes(boundary)) return true;
-  if (isDerivedFrom(word, stem))
-    return !/^(al|or|ous|i[sz]e|ist|ism)$/.test(suffix) || !points.includes(boundary - 1);
-  if (suffix === 'able') return hasPartOfSpeech(stem, 'verb');
-  const isAdjectiveInY = suffix === 'y' && hasPartOfSpeech(word, 'adjective');
-  // Words in -ly and -ty need the frequency check below: early, silly, forty.
-  if (isAdjectiveInY && !/[lt]y$/.test(word) && isWord(stem, 35)) return true;
-  const isPlausible = !isWordNetHeadword(word) || isAdjectiveInY;
-  return (
-    NEUTRAL_SUFFIXES.has(suffix) &&
-    isPlausible &&
-    isWord(word) &&
-    getFrequency(stem) > getFrequency(word)
-  );
+  if (!isDerivedFrom(word, stem)) return isPlausibleDerivation(word, suffix, stem);
+  return !(LATINATE_SUFFIX.test(suffix) && points.includes(boundary - 1));
 }
 
 export function findDerivations(word: string): Segmentation[] {
@@ -94,7 +98,9 @@ export function findDerivations(word: string): Segmentation[] {
   );
 }
 
-/** Adverbs whose -ly fuses with the stem: gentle and gently, basic and basically, full and fully. */
+/**
+ * Adverbs whose -ly fuses with the stem: gentle and gently, basic and basically, full and fully.
+ */
 export function findFusedAdverbs(word: string): Segmentation[] {
   const stem = word.replace(/(?<=[^aeioul])ly$/, 'le').replace(/(?<=ic)ally$|(?<=[df]ull)y$/, '');
   if (stem === word || !isWord(stem) || !hasPartOfSpeech(stem, 'adjective')) return [];

@@ -3,7 +3,10 @@ import type { Phonemes } from '../phonemes';
 
 /** The letter counts to the left and right of a letter that may decide its sound, widest first. */
 // prettier-ignore
-const CONTEXT_WINDOWS = [[4, 5], [3, 4], [2, 4], [3, 2], [1, 4], [2, 3], [0, 5], [1, 3], [2, 2], [2, 1], [1, 2], [1, 1], [0, 1], [0, 0]];
+const CONTEXT_WINDOWS = [
+  [4, 5], [3, 4], [2, 4], [3, 2], [1, 4], [2, 3], [0, 5],
+  [1, 3], [2, 2], [2, 1], [1, 2], [1, 1], [0, 1], [0, 0],
+];
 const PADDING = '#####';
 
 function getContexts(word: string, index: number): string[] {

@@ -42,10 +42,7 @@ export function attachWordParts(phonemes: Phonemes, compositions: Analysis[]): A
 
 /** Returns true if the word should take its stem's sounds, so that a word family is consistent. */
 function followsStem({ segmentation }: Analysis): boolean {
-  return (
-    segmentation?.kind === 'inflection' ||
-    (segmentation?.kind !== 'prefix' && segmentation?.isProductive === true)
-  );
+  return segmentation?.isProductive === true && segmentation.kind !== 'prefix';
 }
 
 /**

@@ -5,14 +5,21 @@ import { getCmudictVariants } from '../sources/cmudict';
 import { getUsageCounts } from '../sources/wordNet';
 import { ADDITIONAL_PRONUNCIATIONS } from '../tables/additionalPronunciations';
 import { CORRECTED_PRONUNCIATIONS } from '../tables/correctedPronunciations';
+import { NAME_PRONUNCIATIONS } from '../tables/namePronunciations';
 import { getHeteronymReadings } from './heteronymReadings';
+
+const TABLE_PRONUNCIATIONS = new Map(
+  [...ADDITIONAL_PRONUNCIATIONS, ...NAME_PRONUNCIATIONS, ...CORRECTED_PRONUNCIATIONS].map(
+    ([spelling, phonemes]) => [spelling.toLowerCase(), phonemes],
+  ),
+);
 
 /** Adjectives that keep -ed as a syllable after g, although a past tense would not. */
 const SYLLABIC_ED_ADJECTIVE = /^(cra|do|ja|ra|ru)gged$|legged$(?<!bootlegged)/;
 
 /** Returns the pronunciations of `word` in this project's own tables, the default first. */
 export function getTablePronunciations(word: string): Phonemes[] {
-  const phonemes = CORRECTED_PRONUNCIATIONS.get(word) ?? ADDITIONAL_PRONUNCIATIONS.get(word);
+  const phonemes = TABLE_PRONUNCIATIONS.get(word);
   return phonemes ? [phonemes] : getHeteronymReadings(word).map((reading) => reading.phonemes);
 }
 
@@ -33,7 +40,9 @@ function repairEnding(word: string, phonemes: Phonemes): Phonemes {
   return phonemes.replace(/NG G( Z)?$/, 'NG$1');
 }
 
-/** CMUdict often gives a verb in -ate the weak ending of the noun or adjective: anim-it for animate. */
+/**
+ * CMUdict often gives a verb in -ate the weak ending of the noun or adjective: anim-it for animate.
+ */
 function findVerbVariants(word: string, variants: Phonemes[]): Phonemes[] {
   const { verb = -1, noun = -1, adjective = -1 } = getUsageCounts(word);
   if (!word.endsWith('ate') || verb <= Math.max(noun, adjective)) return [];

@@ -3,10 +3,16 @@ import type { AlignedUnit } from '../alignment/alignWord';
 import type { Phonemes } from '../phonemes';
 import type { PositionedUnit, WordStructure } from '../syllables/prepareUnits';
 
+/** Marks a restored vowel until it is known whether an R follows it. */
+const RESTORED_VOWEL = '@';
 const WEAK_VOWEL = /^[AI]H0$/;
+const SHORT_I_ENDING = /^e(ds?|s|ts?)$/;
 const OPEN_PREFIX = /^(be|de|e|pre|re)$/;
 
-/** Returns the sounds of `units`, with each vowel that quick speech drops put back: cam'ra, cam|er|a. */
+/**
+ * Returns the sounds of `units`, with each vowel that quick speech drops put back: cam'ra,
+ * cam|er|a.
+ */
 export function restoreDroppedVowels(units: AlignedUnit[], boundaries: number[]): Phonemes {
   const sounds = units.map(({ grapheme, phoneme }, index) => {
     if (phoneme !== '' || !/^[aeiou]$/.test(grapheme) || index < 2) return phoneme;
@@ -19,32 +25,58 @@ export function restoreDroppedVowels(units: AlignedUnit[], boundaries: number[])
       hasVowelSound(afterNext) &&
       !boundaries.includes(endOffset);
     if (grapheme === 'i' && next?.grapheme === 'a') return 'IY0';
-    return isDropped ? '@' : '';
+    return isDropped ? RESTORED_VOWEL : '';
   });
-  return sounds.filter(Boolean).join(' ').replace(/@ R/g, 'ER0').replace(/@/g, 'AH0');
+  return sounds
+    .filter(Boolean)
+    .join(' ')
+    .replaceAll(`${RESTORED_VOWEL} R`, 'ER0')
+    .replaceAll(RESTORED_VOWEL, 'AH0');
+}
+
+function getCarefulSoundOfE(
+  unit: PositionedUnit,
+  syllable: PositionedUnit[],
+  { word, boundaries }: WordStructure,
+): Phonemes {
+  const { offset } = syllable[0];
+  const letters = joinGraphemes(syllable);
+  const startsPart = offset === 0 || boundaries.includes(offset);
+  const partEnd = boundaries.find((boundary) => boundary > unit.offset) ?? word.length;
+  const isClosedPrefix =
+    startsPart && /^e[mnx]$/.test(letters) && offset + letters.length < partEnd;
+
+  if (SHORT_I_ENDING.test(word.slice(unit.offset, partEnd))) return 'IH0';
+  if (startsPart && OPEN_PREFIX.test(letters)) return 'IY0';
+  if (unit.offset === 0 || isClosedPrefix) return 'EH0';
+  return unit === syllable.at(-1) || /^e([lmn]|ss)/.test(word.slice(unit.offset))
+    ? 'AH0'
+    : unit.phoneme;
 }
 
 /** Returns the sound that a teacher gives the weak vowel `unit` when reading slowly. */
 function getCarefulVowel(
   unit: PositionedUnit,
   syllable: PositionedUnit[],
-  { word, boundaries }: WordStructure,
+  structure: WordStructure,
 ): Phonemes {
-  if (/^[iy]$/.test(unit.grapheme)) return 'IH0';
-  if (unit.grapheme === 'a')
-    return /^ag(e|ing)/.test(word.slice(unit.offset)) && unit.offset > 0 ? 'IH0' : 'AH0';
-  if (unit.grapheme === 'o') return 'AH0';
-  if (unit.grapheme !== 'e') return unit.phoneme;
-
-  const { offset } = syllable[0];
-  const text = joinGraphemes(syllable);
-  const startsPart = offset === 0 || boundaries.includes(offset);
-  const partEnd = boundaries.find((boundary) => boundary > unit.offset) ?? word.length;
-  if (/^e(ds?|s|ts?)$/.test(word.slice(unit.offset, partEnd))) return 'IH0';
-  if (startsPart && OPEN_PREFIX.test(text)) return 'IY0';
-  if (unit.offset === 0 || (startsPart && /^e[mnx]$/.test(text) && offset + text.length < partEnd))
-    return 'EH0';
-  return unit === syllable.at(-1) || /^e[lmn]/.test(word.slice(unit.offset)) ? 'AH0' : unit.phoneme;
+  switch (unit.grapheme) {
+    case 'a':
+      return unit.offset > 0 && /^ag(e|ing)/.test(structure.word.slice(unit.offset))
+        ? 'IH0'
+        : 'AH0';
+    case 'e':
+      return getCarefulSoundOfE(unit, syllable, structure);
+    case 'i':
+    case 'y':
+    case 'ui':
+      return 'IH0';
+    case 'o':
+    case 'ou':
+      return 'AH0';
+    default:
+      return unit.phoneme;
+  }
 }
 
 /** Gives each weak vowel of `syllable` the sound that fits its spelling: "ree" in re|plied. */

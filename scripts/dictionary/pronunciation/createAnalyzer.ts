@@ -41,7 +41,7 @@ export function createAnalyzer(
   function listCompositions(word: string): Analysis[] {
     const compositions = findSegmentations(word).flatMap((segmentation) => {
       const [firstWord, secondWord] = segmentation.words;
-      // A plural has its singular's default sounds; a verb form may have others (conduct, conducted).
+      // A plural has its singular's default sounds; a verb form may not (combat, combating).
       const hasOneReading =
         word.endsWith('s') &&
         segmentation.kind === 'inflection' &&

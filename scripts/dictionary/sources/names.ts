@@ -1,5 +1,7 @@
 import hunspellDictionary from 'dictionary-en';
 
+import { NAME_PRONUNCIATIONS } from '../tables/namePronunciations';
+import { getCmudictVariants } from './cmudict';
 import { loadPackageData } from './packageFiles';
 
 interface Name {
@@ -12,6 +14,11 @@ interface Name {
 const SURNAME_COUNT = 5000;
 const HUNSPELL_NAME = /^((?:Ma?c|O')?[A-Z][a-z]{2,})(?:\/(\w+))?$/gm;
 const HUNSPELL_PLURAL_FLAG = 'S';
+
+function isPronounceable({ spelling }: Name): boolean {
+  if (NAME_PRONUNCIATIONS.has(spelling)) return true;
+  return /[aeiouy]/i.test(spelling) && getCmudictVariants(spelling.toLowerCase()).length > 0;
+}
 
 function capitalizeAfterMc(name: string): string {
   return name.replace(/(?<=^Mc)./, (letter) => letter.toUpperCase());
@@ -38,5 +45,6 @@ export function loadNames(): Name[] {
     ...hunspellRows.map(([, name]) => name),
     ...censusNames.map(capitalizeAfterMc),
   ];
-  return [...spellings.map((spelling) => ({ spelling })), ...plurals];
+  const names = [...spellings, ...NAME_PRONUNCIATIONS.keys()].map((spelling) => ({ spelling }));
+  return [...names, ...plurals].filter(isPronounceable);
 }

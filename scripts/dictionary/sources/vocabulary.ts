@@ -5,7 +5,6 @@ import { normalizeWord } from '../../../src/lib/dictionary/normalizeWord';
 import { ADDITIONAL_WORDS } from '../tables/additionalWords';
 import { ADDITIONAL_PRONUNCIATIONS } from '../tables/additionalPronunciations';
 import { EXEMPT_NAMES } from '../tables/exclusions';
-import { getCmudictVariants } from './cmudict';
 import { getFrequency, isUsuallyLowerCase } from './frequency';
 import { loadNames } from './names';
 import { loadScowlWords, SCOWL_SIZES } from './scowl';
@@ -82,18 +81,16 @@ function loadVocabulary(): Map<string, Headword> {
   for (const name of loadNames()) {
     const key = name.spelling.toLowerCase();
     const word = headwords.get(key);
-    const isPronounceable = /[aeiouy]/.test(key) && getCmudictVariants(key).length > 0;
-    if (
-      isPronounceable &&
-      (!word || isBetterKnownAsName(key, word) || EXEMPT_NAMES.includes(name.spelling))
-    ) {
+    if (!word || isBetterKnownAsName(key, word) || EXEMPT_NAMES.includes(name.spelling)) {
       headwords.set(key, { ...name, size: RAREST_WORD_SIZE, isName: true });
     }
   }
   return headwords;
 }
 
-/** Every candidate word and name, by lookup key. Those with no trusted pronunciation get no entry. */
+/**
+ * Every candidate word and name, by lookup key. Those with no trusted pronunciation get no entry.
+ */
 export const VOCABULARY: ReadonlyMap<string, Headword> = loadVocabulary();
 
 /** Returns true if `key` is a word, not a name, of SCOWL size `maxSize` or less. */

@@ -65,7 +65,9 @@ export function hasPartOfSpeech(word: string, ...partsOfSpeech: PartOfSpeech[]):
   return partsOfSpeech.some((partOfSpeech) => partOfSpeech in getUsageCounts(word));
 }
 
-/** Returns true if WordNet derives `word` from `stem`: farmer from farm, but not corner from corn. */
+/**
+ * Returns true if WordNet derives `word` from `stem`: farmer from farm, but not corner from corn.
+ */
 export function isDerivedFrom(word: string, stem: string): boolean {
   return derivationLinks.has(`${word} ${stem}`);
 }

@@ -8,14 +8,12 @@ import type { Analysis } from '../pronunciation/analysis';
 import { getHyphenationPoints } from './hyphenation';
 import { prepareUnits, type PositionedUnit } from './prepareUnits';
 import { splitSyllables } from './splitSyllables';
-
-const LONG_VOWEL_SPELLING = /^(a EY|e IY|[iy] AY|o OW|u (Y )?UW)\d$/;
+import { isLongVowelLetter } from './vowelLength';
 
 /** Returns the index of the silent e that makes the vowel of `syllable` long, or -1. */
 function findSplitDigraphEnd(syllable: PositionedUnit[]): number {
   const vowelIndex = syllable.findIndex(hasVowelSound);
-  const vowel = syllable.at(vowelIndex);
-  if (!LONG_VOWEL_SPELLING.test(`${vowel?.grapheme} ${vowel?.phoneme}`)) return -1;
+  if (vowelIndex < 0 || !isLongVowelLetter(syllable[vowelIndex])) return -1;
   return syllable.findIndex(
     ({ grapheme, phoneme }, index) => index > vowelIndex + 1 && grapheme === 'e' && phoneme === '',
   );
@@ -38,14 +36,14 @@ export function buildSoundUnits(
   { phonemes, boundaries }: Analysis,
 ): SoundUnit[][] | undefined {
   const word = spelling.toLowerCase();
-  let alignment = alignWord(word, phonemes, boundaries);
-  if (!alignment) return undefined;
-  const carefulPhonemes = restoreDroppedVowels(alignment, boundaries);
-  if (carefulPhonemes !== phonemes)
-    alignment = alignWord(word, carefulPhonemes, boundaries) ?? alignment;
+  const units = alignWord(word, phonemes, boundaries);
+  if (!units) return undefined;
+  const carefulPhonemes = restoreDroppedVowels(units, boundaries);
+  const carefulUnits =
+    carefulPhonemes === phonemes ? units : alignWord(word, carefulPhonemes, boundaries);
 
   const structure = { word, boundaries, hyphenationPoints: getHyphenationPoints(word) };
-  return splitSyllables(prepareUnits(alignment, structure), structure).map((syllable) =>
+  return splitSyllables(prepareUnits(carefulUnits ?? units, structure), structure).map((syllable) =>
     toSoundUnits(spelling, restoreWeakVowels(syllable, structure)),
   );
 }

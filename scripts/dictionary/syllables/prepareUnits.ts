@@ -1,6 +1,7 @@
 import { hasVowelSound } from '../../../src/lib/dictionary/soundUnits';
 import type { AlignedUnit } from '../alignment/alignWord';
 import { isWord } from '../sources/vocabulary';
+import { isFullShortVowel } from './vowelLength';
 
 /** A unit with the facts about its position that the syllable rules use. */
 export interface PositionedUnit extends AlignedUnit {
@@ -71,7 +72,10 @@ const splitVowelBeforeR: UnitRule = (units, index, { word, boundaries, hyphenati
     : undefined;
 };
 
-/** The first r of a pair colors the vowel in hur|ry and star|ry; a weak vowel stays plain in ar|rive. */
+/**
+ * The first r of a pair colors the vowel in hur|ry and star|ry; a weak vowel stays plain in
+ * ar|rive.
+ */
 const splitDoubledR: UnitRule = (units, index, { boundaries }) => {
   const [unit, next] = units.slice(index);
   if (
@@ -86,21 +90,32 @@ const splitDoubledR: UnitRule = (units, index, { boundaries }) => {
     : splitUnit(unit, 2, [unit.phoneme, 'R'], true);
 };
 
-/** A doubled consonant between two vowel sounds belongs to both syllables: rab|bit, but call|ing. */
+function isDoubledConsonant(unit: PositionedUnit, previous: PositionedUnit): boolean {
+  return unit.grapheme === 'sc'
+    ? isFullShortVowel(previous)
+    : /^([^aeiou])\1|^cqu|^xc/.test(unit.grapheme);
+}
+
+/**
+ * A doubled consonant between two vowel sounds belongs to both syllables: rab|bit, but call|ing.
+ */
 const splitDoubledConsonant: UnitRule = (units, index, { boundaries }) => {
-  const unit = units[index];
-  const previous = units[index - 1];
+  if (index === 0) return undefined;
+  const [previous, unit, next] = units.slice(index - 1);
   const nextVowel = units.slice(index).find(hasVowelSound);
-  const isDoubled =
-    /^([^aeiou])\1|^cqu|^xc/.test(unit.grapheme) ||
-    (unit.grapheme === 'sc' && /(AE|AH|AA|EH|IH)[12]/.test(previous?.phoneme));
-  const followsVowel = previous !== undefined && hasVowelSound(previous);
-  if (!isDoubled || !nextVowel || !(followsVowel || boundaries.includes(unit.offset + 1)))
-    return undefined;
-  const isSplitElsewhere = boundaries.some(
-    (offset) => offset >= unit.offset && offset <= nextVowel.offset && offset !== unit.offset + 1,
+  if (!nextVowel || !isDoubledConsonant(unit, previous)) return undefined;
+
+  const partBoundary = boundaries.findLast(
+    (offset) => offset >= unit.offset && offset <= nextVowel.offset,
   );
-  if (isSplitElsewhere) return undefined;
+  // The second letter can start a syllable in ad|dress, but not in egg|nog.
+  const canStartSyllable = [unit, next].includes(nextVowel) || /^[LRWY]?$/.test(next.phoneme);
+  const isShared =
+    partBoundary === undefined
+      ? hasVowelSound(previous) && canStartSyllable
+      : partBoundary === unit.offset + 1;
+  if (!isShared) return undefined;
+
   const phonemes = UNEQUAL_HALVES[unit.phoneme] ?? [unit.phoneme.split(' ')[0], unit.phoneme];
   return splitUnit(unit, 1, phonemes, true);
 };

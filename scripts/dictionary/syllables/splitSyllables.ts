@@ -1,5 +1,6 @@
 import { hasVowelSound, joinGraphemes, listPhonemes } from '../../../src/lib/dictionary/soundUnits';
 import type { PositionedUnit, WordStructure } from './prepareUnits';
+import { isFullShortVowel, isLongVowelLetter } from './vowelLength';
 
 /** One way to share the consonants between two vowel units. */
 interface Split {
@@ -11,35 +12,29 @@ interface Split {
   offset: number;
 }
 
-const LEGAL_ONSET = /^((?!NG)\w*|[PBKGF] [LR]|(T|D|TH|SH) R|[KGST] W|S [PTK]( R)?|S P L|S K W)$/;
-const STRESSED_SHORT_VOWEL = /^((AE|EH)\d|(IH|AH|UH)[12])$/;
-const LONG_VOWEL = /(EY|IY|AY|OW|UW)\d$/;
+const LEGAL_ONSET_SOUNDS =
+  /^((?!NG)\w*|[PBKGF] [LR]|(T|D|TH|SH) R|[KGST] W|S [PTK]( R)?|S P L|S K W)$/;
+const CODA_ONLY_GRAPHEME = /^(ck|x|tch|dge?|mb)$/;
+/** Silent letters that go with the next vowel: mus|cle, shep|herd, lis|ten, an|swer. */
+const SILENT_ONSET_LETTER = /^[chtwu]$/;
+/** Units that hold a vowel sound and start their own syllable: na|tion, did|n't, rhyth|m. */
+const SYLLABIC_GRAPHEME = /^(tion|sion|cian|ture|n|m)$/;
+const TENSE_VOWEL = /(EY|IY|AY|OW|UW)\d$/;
 
-function joinSounds(units: PositionedUnit[]): string {
-  return listPhonemes(units).join(' ');
+function canOccurInOnset({ grapheme, phoneme }: PositionedUnit): boolean {
+  if (phoneme === '') return SILENT_ONSET_LETTER.test(grapheme);
+  return grapheme === 'gh' ? phoneme === 'G' : !CODA_ONLY_GRAPHEME.test(grapheme);
 }
 
-function hasIllegalOnset({ onset, rightVowel }: Split): boolean {
+function hasLegalOnset({ onset, rightVowel }: Split): boolean {
+  if (SYLLABIC_GRAPHEME.test(rightVowel.grapheme)) return onset.length === 0;
+  if (onset.length > 1 && onset[onset.length - 1].phoneme === 'Y') return false;
+  const letters = joinGraphemes(onset);
+  // Consonant-le keeps its consonant even where it loses its e: set|tle, set|tling.
   const isConsonantLe =
-    rightVowel.grapheme === 'le' ||
-    (/^[td]l$|^zl$/.test(joinGraphemes(onset)) && /^(i|y|er|e)$/.test(rightVowel.grapheme));
-  return (
-    (!LEGAL_ONSET.test(joinSounds(onset)) && !isConsonantLe) ||
-    onset.some(
-      ({ grapheme, phoneme }) =>
-        /^(ck|x|tch|dge?|mb)$/.test(grapheme) ||
-        (phoneme === '' &&
-          !/[chtwu]$/.test(grapheme) &&
-          !(grapheme === "'" && onset.length === 1)) ||
-        (grapheme === 'gh' && phoneme !== 'G'),
-    ) ||
-    (onset.length > 0 && /^(tion|sion|cian|ture|n|m)$/.test(rightVowel.grapheme)) ||
-    (onset.length > 1 && onset[onset.length - 1].phoneme === 'Y')
-  );
-}
-
-function hasShortVowel({ leftVowel: { grapheme, phoneme } }: Split): boolean {
-  return STRESSED_SHORT_VOWEL.test(phoneme) || (grapheme === 'o' && /^(AA|AO)[12]$/.test(phoneme));
+    rightVowel.grapheme === 'le' || /^[tdz]l(i|y|er?)$/.test(letters + rightVowel.grapheme);
+  const hasLegalSounds = isConsonantLe || LEGAL_ONSET_SOUNDS.test(listPhonemes(onset).join(' '));
+  return letters === "'" || (hasLegalSounds && onset.every(canOccurInOnset));
 }
 
 /** Returns true if a stem's dropped e is all that made its vowel long: ho|ping, not hop|ing. */
@@ -52,7 +47,7 @@ function keepsLongVowelOpen(
     onset.length === 1 &&
     !/^(r|gn|ll|ss|mb)$/.test(onset[0].grapheme) &&
     boundaries.includes(rightVowel.offset) &&
-    /^(a EY|e IY|[iy] AY|o OW|u (Y )?UW)\d$/.test(`${leftVowel.grapheme} ${leftVowel.phoneme}`)
+    isLongVowelLetter(leftVowel)
   );
 }
 
@@ -61,20 +56,20 @@ const SPLIT_PREFERENCES: ((split: Split, structure: WordStructure) => boolean)[]
   keepsLongVowelOpen,
   ({ offset }, { boundaries }) => boundaries.includes(offset),
   ({ onset, rightVowel }) => (onset[0] ?? rightVowel).isRepeat === true,
-  (split) => !hasIllegalOnset(split),
+  hasLegalOnset,
   // Consonant-le: ta|ble, cas|tle.
   ({ onset, rightVowel }) => rightVowel.grapheme === 'le' && onset.length === 1,
   // These spell their sound only with the vowel that follows: spe|cial, li|quid.
   ({ onset }) => /^(s?[cstg]i|s?qu)$/.test(joinGraphemes(onset)),
   // A stressed short vowel needs a closed syllable: rob|in.
   (split, { hyphenationPoints }) =>
-    hasShortVowel(split) &&
+    isFullShortVowel(split.leftVowel) &&
     split.coda.some((unit) => unit.phoneme !== '' || hyphenationPoints.includes(split.offset)),
   // A long vowel spelled with one letter needs an open one: ti|ger.
   ({ leftVowel, coda }) =>
     leftVowel.grapheme.length === 1 &&
-    LONG_VOWEL.test(leftVowel.phoneme) &&
-    joinSounds(coda) === '',
+    TENSE_VOWEL.test(leftVowel.phoneme) &&
+    listPhonemes(coda).length === 0,
   ({ offset }, { hyphenationPoints }) => hyphenationPoints.includes(offset),
   // A vowel keeps the s of a cluster, unless it ends a prefix: maj|es|ty, but re|spond.
   ({ coda, onset, leftVowel, rightVowel }) =>

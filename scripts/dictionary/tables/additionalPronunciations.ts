@@ -15,6 +15,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   agave AH0 G AA1 V IY0
   ahem AH0 HH EH1 M
   ahh AA1
+  ahhh AA1
   alfresco AE2 L F R EH1 S K OW0
   allosaurus AE2 L AH0 S AO1 R AH0 S
   anaesthetise AH0 N EH1 S TH AH0 T AY2 Z
@@ -24,6 +25,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   antiperspirant AE2 N T IY0 P ER1 S P ER0 AH0 N T
   apatosaurus AH0 P AE2 T AH0 S AO1 R AH0 S
   apiary EY1 P IY0 EH2 R IY0
+  app AE1 P
   apposite AE1 P AH0 Z IH0 T
   arachnophobia AH0 R AE2 K N AH0 F OW1 B IY0 AH0
   argh AA1 R G
@@ -63,6 +65,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   boogeyman B UH1 G IY0 M AE2 N
   bowlegged B OW1 L EH2 G IH0 D
   bowsprit B AW1 S P R IH0 T
+  bowwow B AW1 W AW2
   brachiosaurus B R AE2 K IY0 AH0 S AO1 R AH0 S
   brassiere B R AH0 Z IH1 R
   brigand B R IH1 G AH0 N D
@@ -126,6 +129,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   currant K ER1 AH0 N T
   cygnet S IH1 G N IH0 T
   damnedest D AE1 M D IH0 S T
+  daren't D EH1 R N T
   decal D IY1 K AE2 L
   defecate D EH1 F AH0 K EY2 T
   demigod D EH1 M IY0 G AA2 D
@@ -143,6 +147,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   disambiguate D IH0 S AE2 M B IH1 G Y UW2 EY2 T
   disconsolate D IH0 S K AA1 N S AH0 L AH0 T
   distrait D IH0 S T R EY1
+  dokey D OW1 K IY0
   dolorous D OW1 L ER0 AH0 S
   domicile D AA1 M IH0 S AY2 L
   draughtsman D R AE1 F T S M AH0 N
@@ -152,6 +157,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   duvet D UW2 V EY1
   echidna IH0 K IH1 D N AH0
   edamame EH2 D AH0 M AA1 M EY2
+  eeek IY1 K
   eek IY1 K
   eensy IY1 N S IY0
   emoji IH0 M OW1 JH IY0
@@ -161,6 +167,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   epiglottis EH2 P IH0 G L AA1 T IH0 S
   equilateral IY0 K W IH0 L AE1 T ER0 AH0 L
   esophagi IH0 S AA1 F AH0 G AY2
+  eww UW1
   exaltation EH2 G Z AO2 L T EY1 SH AH0 N
   exclamatory EH2 K S K L AE1 M AH0 T AO2 R IY0
   exhibitionism EH2 K S IH0 B IH1 SH AH0 N IH0 Z AH0 M
@@ -173,10 +180,12 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   fa F AA1
   fakir F AH0 K IH1 R
   famish F AE1 M IH0 SH
+  fi F AY1
   fiche F IY1 SH
   flautist F L AO1 T IH0 S T
   flibbertigibbet F L IH1 B ER0 T IY0 JH IH0 B IH0 T
   flyswatter F L AY1 S W AA2 T ER0
+  fo F OW1
   fogey F OW1 G IY0
   forestation F AO2 R AH0 S T EY1 SH AH0 N
   forsooth F AO2 R S UW1 TH
@@ -199,10 +208,13 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   gherkin G ER1 K IH0 N
   giantess JH AY1 AH0 N T EH2 S
   gibbet JH IH1 B IH0 T
+  gloop G L UW1 P
+  gloopy G L UW1 P IY0
   gobbledegook G AA1 B AH0 L D IY0 G UH2 K
   godchildren G AA1 D CH IH0 L D R AH0 N
   gonorrhea G AA2 N AH0 R IY1 AH0
   gonorrhoea G AA2 N AH0 R IY1 AH0
+  goopy G UW1 P IY0
   gosling G AA1 Z L IH0 NG
   graffito G R AH0 F IY1 T OW0
   gramma G R AE1 M AH0
@@ -237,9 +249,11 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   hoppity HH AA1 P IH0 T IY0
   hosanna HH OW0 Z AE1 N AH0
   hotheaded HH AA1 T HH EH2 D IH0 D
+  how're HH AW1 ER0
   huh HH AH1
   hullabaloo HH AH2 L AH0 B AH0 L UW1
   humanitarianism HH Y UW2 M AE2 N IH0 T EH1 R IY0 AH0 N IH0 Z AH0 M
+  hurray HH UH2 R EY1
   hydrangea HH AY2 D R EY1 N JH AH0
   hygienic HH AY2 JH IY1 N IH0 K
   hypotenuse HH AY2 P AA1 T AH0 N UW2 S
@@ -261,6 +275,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   irresolute IH0 R EH1 Z AH0 L UW2 T
   itsy IH1 T S IY0
   jamboree JH AE2 M B AH0 R IY1
+  jammies JH AE1 M IY0 Z
   jewellery JH UW1 AH0 L ER0 IY0
   jocularity JH AA2 K Y AH0 L EH1 R IH0 T IY0
   kaboom K AH0 B UW1 M
@@ -299,11 +314,13 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   methinks M IH0 TH IH1 NG K S
   mewl M Y UW1 L
   miaow M IY0 AW1
+  mightn't M AY1 T AH0 N T
   millinery M IH1 L IH0 N EH2 R IY0
   mindbogglingly M AY1 N D B AA2 G L IH0 NG L IY0
   mitosis M AY2 T OW1 S IH0 S
   mizzen M IH1 Z AH0 N
   mmm M
+  momma M AA1 M AH0
   moneylender M AH1 N IY0 L EH2 N D ER0
   mongrel M AA1 NG G R AH0 L
   moorhen M UH1 R HH EH2 N
@@ -329,20 +346,24 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   obelisk AA1 B AH0 L IH0 S K
   ocarina AA2 K AH0 R IY1 N AH0
   ocher OW1 K ER0
+  ohh OW1
   oho OW0 HH OW1
   okapi OW0 K AA1 P IY0
+  okey OW1 K IY0
   ombudsmen AA1 M B AH0 D Z M AH0 N
   omelette AA1 M AH0 L IH0 T
   omniscience AA2 M N IH1 SH AH0 N S
   onomatopoeia AA2 N AH0 M AA2 T AH0 P IY1 AH0
   oof UW1 F
   ooh UW1
+  oooh UW1
   oops UW1 P S
   orangeade AO2 R IH0 N JH EY1 D
   orientate AO1 R IY0 AH0 N T EY2 T
   orienteering AO2 R IY0 AH0 N T IH1 R IH0 NG
   orthopedics AO2 R TH AH0 P IY1 D IH0 K S
   ouch AW1 CH
+  oughtn't AO1 T AH0 N T
   outmanoeuvre AW2 T M AH0 N UW1 V ER0
   ow AW1
   pachyderm P AE1 K IH0 D ER0 M
@@ -417,6 +438,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   radii R EY1 D IY0 AY2
   ragamuffin R AE1 G AH0 M AH2 F IH0 N
   rajah R AA1 JH AH0
+  rapacious R AH0 P EY1 SH AH0 S
   rappel R AH0 P EH1 L
   rapscallion R AE2 P S K AE1 L Y AH0 N
   recursion R IH0 K ER1 ZH AH0 N
@@ -432,6 +454,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   rivulet R IH1 V Y AH0 L IH0 T
   rollick R AA1 L IH0 K
   roly R OW1 L IY0
+  roti R OW1 T IY0
   runic R UW1 N IH0 K
   sagacious S AH0 G EY1 SH AH0 S
   sahib S AA1 HH IH0 B
@@ -492,6 +515,7 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   tepee T IY1 P IY0
   terrapin T EH1 R AH0 P IH0 N
   testis T EH1 S T IH0 S
+  theoretic TH IY0 AH0 R EH1 T IH0 K
   thingamajig TH IH1 NG AH0 M AH0 JH IH0 G
   til T IH1 L
   tis T IH1 Z
@@ -548,6 +572,8 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   walkie W AO1 K IY0
   wastage W EY1 S T IH0 JH
   weensy W IY1 N S IY0
+  what'd W AH1 T IH0 D
+  what're W AH1 T ER0
   whatchamacallit W AH1 CH AH0 M AH0 K AO2 L IH0 T
   whee W IY1
   whereat W EH2 R AE1 T
@@ -555,6 +581,8 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   whoo HH UW1
   whoops W UH1 P S
   whoosh W UW1 SH
+  wibble W IH1 B AH0 L
+  wifi W AY1 F AY2
   wincy W IH1 N S IY0
   withal W IH0 DH AO1 L
   woohoo W UW1 HH UW2

@@ -40,6 +40,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   cigar S IH0 G AA1 R
   clumsily K L AH1 M Z IH0 L IY0
   codeine K OW1 D IY0 N
+  coed K OW1 EH2 D
   colin K AA1 L IH0 N
   compress K AH0 M P R EH1 S
   concrete K AA1 N K R IY0 T
@@ -67,6 +68,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   doorknob D AO1 R N AA2 B
   dos D UW1 Z
   doth D AH1 TH
+  earring IH1 R R IH0 NG
   eh EY1
   elitism IH0 L IY1 T IH0 Z AH0 M
   elitist IH0 L IY1 T IH0 S T
@@ -148,6 +150,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   posterior P AA2 S T IH1 R IY0 ER0
   prayer P R EH1 R
   prelude P R EH1 L Y UW2 D
+  premed P R IY0 M EH1 D
   presenter P R IH0 Z EH1 N T ER0
   presumptuous P R IH0 Z AH1 M P CH UW2 AH0 S
   pretzel P R EH1 T S AH0 L

@@ -3,8 +3,8 @@ import { splitRows, splitWords } from './parseTable';
 /** Words that have the spelling and the sounds of an inflection, but are not one to a child. */
 export const UNINFLECTED_WORDS = new Set(
   splitWords(`
-  besides clothes could data earring evening hers his inning its jeans measles media might morning news
-  ours pants physics scissors should sometimes stocking theirs trousers would yours
+  besides clothes could data earring evening hers his inning its jeans measles media might morning
+  news ours pants physics scissors should sometimes stocking theirs trousers would yours
 `),
 );
 

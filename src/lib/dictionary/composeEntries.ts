@@ -25,11 +25,21 @@ export function createPossessiveEntry(stem: StoredEntry): StoredEntry {
   return { ...stem, ...getSpelling(units), units };
 }
 
-/** Joins `parts` with hyphens. Each hyphen is a silent unit at the end of the syllable before it. */
+/**
+ * Joins `parts` with hyphens. Each hyphen is a silent unit at the end of the syllable before it.
+ */
 export function createHyphenatedEntry(parts: StoredEntry[]): StoredEntry {
   const units = parts.flatMap((part, index) =>
     index < parts.length - 1 ? extendLastSyllable(part.units, [createUnit('-')]) : part.units,
   );
   const { word, syllables } = getSpelling(units);
-  return { word, lemma: word, syllables, units, isName: parts[0].isName };
+  const examplePhrase = parts.find((part) => part.examplePhrase)?.examplePhrase;
+  return {
+    word,
+    lemma: word,
+    syllables,
+    units,
+    isName: parts[0].isName,
+    ...(examplePhrase && { examplePhrase }),
+  };
 }

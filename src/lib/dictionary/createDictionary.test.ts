@@ -53,6 +53,7 @@ describe('findEntries', () => {
     ['myster-ious', 'mysterious'],
     ['car-\npet', 'carpet'],
     ["gi-ant's", "giant's"],
+    ["jack-o'-lantern", 'jack-o-lantern'],
     ['co-op', 'co-op'],
     ['merry‐go‐round', 'merry-go-round'],
   ])('reads %j as %s, which finds the same entry again', async (input, word) => {
@@ -66,6 +67,7 @@ describe('findEntries', () => {
     ["fox's", { lemma: 'fox', syllables: "fox|'s", phonemes: 'F AA K S IH Z' }],
     ["children's", { lemma: 'child' }],
     ["Sam's", { lemma: 'Sam' }],
+    ["mother-in-law's", { lemma: 'mother-in-law' }],
     ['tiger-striped', { lemma: 'tiger-striped', syllables: 'ti|ger-|striped' }],
   ])('builds %s from its parts', async (input, expected) => {
     const [entry] = await dictionary.findEntries(input);
@@ -126,6 +128,8 @@ describe('suggestWords', () => {
     ['sed', 'said'],
     ['becuz', 'because'],
     ['hopeing', 'hoping'],
+    ['Whaaaat', 'what'],
+    ['goooood', 'good'],
     ['didnt', "didn't"],
     ['Londn', 'London'],
   ])('puts the intended word first for %s', async (input, expected) => {

@@ -13,7 +13,7 @@ async function describeWord(word) {
 
 describe('syllables', () => {
   test.each([
-    ['a doubled consonant', 'rab|bit hop|ping hur|ry mis|sion call|ing grand|daugh|ter'],
+    ['a doubled consonant', 'rab|bit hop|ping hur|ry mis|sion call|ing egg|nog grand|daugh|ter'],
     ['a long vowel', 'ti|ger ho|ping ha|ted ri|ding e|ven he|ro'],
     ['a short vowel', 'rob|in rec|i|pe col|our pick|le'],
     ['consonant-le', 'ta|ble cas|tle mus|cle'],
@@ -66,7 +66,7 @@ describe('phonemes', () => {
     ['the three sounds of ed', 'yelped Y EH L P T, played P L EY D, wanted W AA N T IH D'],
     ['adjectives in -ed', 'wicked W IH K IH D, ragged R AE G IH D'],
     ['stems that change', 'houses HH AW Z IH Z, longer L AO NG G ER, says S EH Z'],
-    ['cot and caught', 'caught K AO T, log L AA G, off AO F, wallet W AA L IH T'],
+    ['cot and caught', 'caught K AO T, log L AA G, costs K AO S T S, wallet W AA L IH T'],
     ['vowels before r', 'here HH IH R, poor P UH R, marry M AE R IY, around AH R AW N D'],
     ['faults in CMUdict', 'tern T ER N, mowing M OW IH NG, animating AE N IH M EY T IH NG'],
     ['British spellings', 'neighbour N EY B ER, centre S EH N T ER, plough P L AW'],
@@ -105,6 +105,7 @@ test.each([
   ['tears', ['T IH R Z tear', 'T EH R Z tear']],
   ['tearing', ['T EH R IH NG tear', 'T IH R IH NG tear']],
   ['putting', ['P UH T IH NG put', 'P AH T IH NG putt']],
+  ['well-read', ['W EH L R IY D well-read', 'W EH L R EH D well-read']],
   ['wound', ['W UW N D wound', 'W AW N D wind']],
 ])(
   'the heteronym %s has each reading with its lemma, the commonest first',

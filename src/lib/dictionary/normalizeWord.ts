@@ -10,7 +10,9 @@ const SUPERSCRIPT_SYMBOLS = /[™¹²³\u2070-\u2079]/g;
 /** Letters that have no Unicode decomposition. */
 const LETTER_REPLACEMENTS: Record<string, string> = { æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', ı: 'i' };
 
-/** Returns the lookup key of `input`: lower case, without accents, ligatures or outer punctuation. */
+/**
+ * Returns the lookup key of `input`: lower case, without accents, ligatures or outer punctuation.
+ */
 export function normalizeWord(input: string): string {
   const text = input
     .replace(APOSTROPHE_VARIANTS, "'")

@@ -1,4 +1,6 @@
 const MAX_SUGGESTION_COUNT = 3;
+/** Picture books stretch words: "sooooo", "whaaat". */
+const STRETCHED_LETTER = /(.)\1{2,}/g;
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz'";
 
 /** Costs are negative log likelihoods, on the scale of the logarithm of a word's frequency rank. */
@@ -65,16 +67,19 @@ function visitLetterEdits(text: string, visit: VisitEdit): void {
   }
 }
 
-/** Returns the ranks of the words within one edit of any kind, or two confusions, likeliest first. */
+/**
+ * Returns the ranks of the words within one edit of any kind, or two confusions, likeliest first.
+ */
 function findCandidateRanks(key: string, rankByKey: ReadonlyMap<string, number>): number[] {
   const costByRank = new Map<number, number>();
   const addCandidate: VisitEdit = (candidate, editCost) => {
     const rank = rankByKey.get(candidate);
-    if (rank === undefined || candidate === key) return;
+    if (rank === undefined) return;
     const cost = editCost + Math.log(rank + RANK_OFFSET);
     costByRank.set(rank, Math.min(cost, costByRank.get(rank) ?? Infinity));
   };
 
+  addCandidate(key, 0);
   visitLetterEdits(key, addCandidate);
   visitConfusions(key, (editedText, firstCost) => {
     addCandidate(editedText, firstCost);
@@ -96,7 +101,8 @@ export function createSuggester(commonWords: readonly string[]): Suggester {
   const rankByKey = new Map<string, number>();
   commonWords.forEach((word, rank) => rankByKey.set(word.toLowerCase(), rank));
   return (key) =>
-    findCandidateRanks(key, rankByKey)
+    findCandidateRanks(key.replace(STRETCHED_LETTER, '$1$1'), rankByKey)
+      .filter((rank) => rank !== rankByKey.get(key))
       .slice(0, MAX_SUGGESTION_COUNT)
       .map((rank) => commonWords[rank]);
 }
