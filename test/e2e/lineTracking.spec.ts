@@ -137,7 +137,7 @@ test('before detection ends the card moves in equal steps, and afterwards it fin
 });
 
 test("a tool's hint is shown and spoken on its first use only", async ({ page }) => {
-  const hint = 'Slide the card down as you read';
+  const hint = 'Slide the card as you read';
   await installSpeechRecorder(page);
   await openSamplePage(page, 'story');
   await tapButton(page, 'Tracker card');

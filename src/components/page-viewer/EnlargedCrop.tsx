@@ -14,10 +14,18 @@ interface EnlargedCropProps {
   layout: PageLayout;
   frame: Box;
   height: number;
+  /** The width taken by a control beside the crop. A short word is centered as if it were not. */
+  endInset: number;
 }
 
 /** Shows `frame`, turned level, by clipping the stored image: no encoded crop has to be awaited. */
-export function EnlargedCrop({ page, layout, frame, height }: EnlargedCropProps): ReactNode {
+export function EnlargedCrop({
+  page,
+  layout,
+  frame,
+  height,
+  endInset,
+}: EnlargedCropProps): ReactNode {
   const [width, setWidth] = useState(0);
   const region = getLevelRegion(layout, frame);
   const scale = Math.min(width / region.width, height / region.height);
@@ -26,6 +34,7 @@ export function EnlargedCrop({ page, layout, frame, height }: EnlargedCropProps)
   const clipStyle = {
     width: region.width * scale,
     height: region.height * scale,
+    marginLeft: Math.min(endInset, width - region.width * scale),
     borderColor: usePalette().border,
   };
   return (

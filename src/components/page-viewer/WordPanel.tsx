@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../design/dimensions';
+import { controlSizes, spacing } from '../../design/dimensions';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { editWord, type WordSelection } from '../../lib/page/wordSelection';
@@ -37,7 +37,13 @@ export function WordPanel({ viewer, selection, isTall }: WordPanelProps): ReactN
     <View style={[styles.panel, isLandscape && styles.sidePanel]}>
       {isTall && <View style={styles.corner}>{closeButton}</View>}
       <View style={styles.row}>
-        <EnlargedCrop page={viewer.page} layout={viewer.layout} frame={frame} height={cropHeight} />
+        <EnlargedCrop
+          page={viewer.page}
+          layout={viewer.layout}
+          frame={frame}
+          height={cropHeight}
+          endInset={isTall ? 0 : controlSizes.roundButton + spacing.xs}
+        />
         {!isTall && closeButton}
       </View>
       <View style={[styles.row, styles.wrappingRow]}>
@@ -63,7 +69,7 @@ export function WordPanel({ viewer, selection, isTall }: WordPanelProps): ReactN
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
   sidePanel: { flex: 1, justifyContent: 'center' },
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   corner: { position: 'absolute', top: 0, right: 0 },
   wrappingRow: { flexWrap: 'wrap' },
   chip: { flexGrow: 2, flexBasis: MIN_CHIP_WIDTH },

@@ -11,8 +11,8 @@ const HINT_DURATION_MS = 5000;
 export const HINTS = {
   page: 'Tap a hard word',
   wordWindow: 'Tap a word, or drag the frame',
-  tracker: 'Slide the card down as you read',
-  pointer: 'Read as far as the pointer',
+  tracker: 'Slide the card as you read',
+  pointer: 'Read up to the pointer',
 };
 
 type HintId = keyof typeof HINTS;

@@ -9,7 +9,12 @@ import {
 
 import { durations } from '../../design/motion';
 import { padBox } from '../../lib/page/geometry';
-import { followDrop, followStep, zoomToGuide } from '../../lib/page/guideScrolling';
+import {
+  followDrop,
+  followStep,
+  type ScrollContext,
+  zoomToGuide,
+} from '../../lib/page/guideScrolling';
 import {
   dropPointer,
   dropTracker,
@@ -61,6 +66,10 @@ export function useLineGuide(options: LineGuideOptions): LineGuideControls {
     return getVisibleBox(getTransform(), viewport);
   }
 
+  function getScrollContext(): ScrollContext {
+    return { transform: getTransform(), viewport, layout };
+  }
+
   function moveGuide(nextGuide: LineGuide): void {
     setSavedGuide(nextGuide);
     savedView.saveView({ guide: nextGuide });
@@ -79,32 +88,36 @@ export function useLineGuide(options: LineGuideOptions): LineGuideControls {
         withTiming({ ...nextGuide.pointer }, POINTER_SWEEP_TIMING),
       ),
     );
-    setTransform(followStep({ transform: getTransform(), viewport, layout }, guide, nextGuide));
+    setTransform(followStep(getScrollContext(), guide, nextGuide));
   }
 
   function releaseTracker(edge: LineEdge): void {
     const nextGuide = dropTracker(layout, guide, edge, getVisiblePageBox());
     moveGuide(nextGuide);
-    setTransform(followDrop({ transform: getTransform(), viewport, layout }, nextGuide));
+    setTransform(followDrop(getScrollContext(), nextGuide));
   }
 
-  // The zoom is set when a tool is turned on or the device is rotated, but not on reopening a page.
-  const zoomedState = useRef({ activeToolCount, width: viewport.width });
-  const updateZoom = useEffectEvent(() => {
-    const previous = zoomedState.current;
-    zoomedState.current = { activeToolCount, width: viewport.width };
-    const hasChanged =
-      activeToolCount > previous.activeToolCount || viewport.width !== previous.width;
-    if (activeToolCount === 0 || (savedGuide && !hasChanged)) return;
+  function focusGuide(): void {
     // Only the middle of the frame is used, since its padding reaches into the adjacent lines.
     const startBox = frame ? padBox(frame, 0, -frame.height / 3) : getVisiblePageBox();
     const nextGuide = savedGuide ?? getInitialGuide(layout, startBox);
     moveGuide(nextGuide);
-    setTransform(zoomToGuide({ transform: getTransform(), viewport, layout }, nextGuide));
+    // The saved position is the one to which the page returns when the word panel closes.
+    const restingViewport = frame ? { ...viewport, bottomInset: 0 } : viewport;
+    setTransform(zoomToGuide({ ...getScrollContext(), viewport: restingViewport }, nextGuide));
     followFrame();
+  }
+
+  // The zoom is set when a tool is turned on or the device is rotated, but not on reopening a page.
+  const previous = useRef({ activeToolCount, width: viewport.width });
+  const handleChange = useEffectEvent(() => {
+    const isTurnedOn = activeToolCount > previous.current.activeToolCount;
+    const isResized = viewport.width !== previous.current.width;
+    previous.current = { activeToolCount, width: viewport.width };
+    if (activeToolCount > 0 && (isTurnedOn || isResized || !savedGuide)) focusGuide();
   });
   useEffect(() => {
-    if (!layout.isPending) updateZoom();
+    if (!layout.isPending) handleChange();
   }, [layout, activeToolCount, viewport.width]);
 
   return {

@@ -34,7 +34,7 @@ const STEP_BAND: Band = { top: 0.15, bottom: 0.6 };
 /** Wider, so that a card stays where it was put unless there is no room left to drag it. */
 const DROP_BAND: Band = { top: 0.02, bottom: 0.85 };
 
-interface ScrollContext {
+export interface ScrollContext {
   transform: ViewTransform;
   viewport: Viewport;
   layout: PageLayout;
