@@ -123,6 +123,25 @@ test('Retake discards the photo and its edits, and a double tap saves one page',
   expect(await readPages(page, studentId)).toMatchObject([VIDEO_SIZE]);
 });
 
+test('leaving while the camera is still starting turns it off', async ({ page }) => {
+  await page.addInitScript(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await getUserMedia(constraints);
+      await new Promise((finishStart) => Object.assign(window, { stream, finishStart }));
+      return stream;
+    };
+  });
+  await openCamera(page);
+  await page.waitForFunction(() => window.stream?.active);
+
+  await tapButton(page, 'Back');
+  await expect(page.locator('video')).toHaveCount(0);
+  await page.evaluate(() => window.finishStart());
+
+  await expect.poll(() => page.evaluate(() => window.stream.active)).toBe(false);
+});
+
 test('a device with no camera says so, and Photos still works', async ({ page }) => {
   await page.addInitScript(() => {
     navigator.mediaDevices.enumerateDevices = async () => [];

@@ -83,7 +83,7 @@ test('a page whose image is gone says so, and can still be deleted', async ({ pa
   await setPageFiles(page, getPageFileNames(localUri), null);
   await launchAsReader(page);
 
-  await expect(getRows(page)).toContainText('The picture is gone');
+  await expect(getRows(page)).toContainText('Picture gone');
   await tapButton(page, 'Edit');
   await tapButton(page, 'Delete');
   await tapDialogButton(page, 'Delete');

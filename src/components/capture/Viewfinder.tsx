@@ -23,15 +23,18 @@ interface ViewfinderProps {
 
 export function Viewfinder({ isActive, onCapture, onMountError }: ViewfinderProps): ReactNode {
   const palette = usePalette();
-  const containerRef = useRef<View & HTMLElement>(null);
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
   const { isCapturing, pressShutter } = useShutter(cameraRef, onCapture);
 
-  async function handleCameraReady(): Promise<void> {
-    if (Platform.OS === 'web') await prepareBrowserCamera(containerRef.current);
-    setIsReady(true);
-  }
+  const cameraProps = { ref: cameraRef, onCameraReady: () => setIsReady(true), onMountError };
+  const preview =
+    Platform.OS === 'web' ? (
+      <BrowserCameraView {...cameraProps} />
+    ) : (
+      // With a ratio, Android shows the whole frame rather than filling the view.
+      <CameraView {...cameraProps} ratio="4:3" style={styles.preview} />
+    );
 
   return (
     <CaptureLayout
@@ -49,18 +52,7 @@ export function Viewfinder({ isActive, onCapture, onMountError }: ViewfinderProp
         </Touchable>
       }
     >
-      <View ref={containerRef} style={styles.preview}>
-        {isActive && (
-          <CameraView
-            ref={cameraRef}
-            // With a ratio, Android shows the whole frame rather than filling the view.
-            ratio="4:3"
-            onCameraReady={() => void handleCameraReady()}
-            onMountError={onMountError}
-            style={styles.preview}
-          />
-        )}
-      </View>
+      {isActive && preview}
     </CaptureLayout>
   );
 }

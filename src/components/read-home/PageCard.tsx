@@ -29,7 +29,7 @@ export function PageCard({ page, dateText, hasChevron }: PageCardProps): ReactNo
   const thumbnail = useStoredImage(getThumbnailFileName(page.localUri));
   const words = useStoredValue(openPageWordStore(database, page.studentId, page.id));
   const isMissing = thumbnail.status === 'missing';
-  const detail = isMissing ? 'The picture is gone' : words.join(', ');
+  const detail = isMissing ? 'Picture gone' : words.join(', ');
   return (
     <Touchable
       label={[`Page from ${dateText}`, detail].filter(Boolean).join(', ')}

@@ -1,4 +1,3 @@
-import type { CameraView } from 'expo-camera';
 import type { RefObject } from 'react';
 
 import { PageError } from '../../lib/images/pageError';
@@ -10,6 +9,10 @@ import { usePageErrorNotice } from './usePageErrorNotice';
 
 const PICTURE_QUALITY = 0.95;
 
+export interface StillCamera {
+  takePictureAsync(options: { quality: number }): Promise<{ uri: string }>;
+}
+
 interface Shutter {
   isCapturing: boolean;
   pressShutter: () => void;
@@ -17,7 +20,7 @@ interface Shutter {
 
 /** `onCapture` takes over the photo's temporary file. */
 export function useShutter(
-  cameraRef: RefObject<CameraView | null>,
+  cameraRef: RefObject<StillCamera | null>,
   onCapture: (photo: CapturedPhoto) => void,
 ): Shutter {
   const { imageEditor, temporaryFiles } = useServices();
@@ -26,11 +29,8 @@ export function useShutter(
 
   async function capturePhoto(): Promise<void> {
     if (!cameraRef.current) return;
-    const { uri } = await cameraRef.current.takePictureAsync({
-      imageType: 'jpg',
-      quality: PICTURE_QUALITY,
-    });
-    // The camera's own figures can predate a change of resolution, or ignore the orientation.
+    const { uri } = await cameraRef.current.takePictureAsync({ quality: PICTURE_QUALITY });
+    // The crop is cut by the editor, so the size has to be the one that the editor decodes.
     const size = await withResource(imageEditor.openImage(uri), async ({ width, height }) => ({
       width,
       height,

@@ -1,24 +1,24 @@
 import { MAX_PAGE_SIDE } from '../images/savePageImage';
 
-/** The camera's own mode that is nearest to a page's size, with no cropping. */
-const VIDEO_CONSTRAINTS = { width: MAX_PAGE_SIDE, height: MAX_PAGE_SIDE, resizeMode: 'none' };
+/** Prefers the rear camera, in its own mode that is nearest to a page's size, with no cropping. */
+const VIDEO_CONSTRAINTS = {
+  facingMode: 'environment',
+  width: MAX_PAGE_SIDE,
+  height: MAX_PAGE_SIDE,
+  resizeMode: 'none',
+};
 
-/**
- * Sets up the video element inside `container` for reading a page, and resolves once it has a frame
- * to capture. expo-camera opens the camera at 640×480, and crops and mirrors the preview, with no
- * option for any of them.
- */
-export async function prepareBrowserCamera(container: HTMLElement | null): Promise<void> {
-  const video = container?.querySelector('video');
-  if (!video) return;
-  video.style.objectFit = 'contain';
-  if (video.readyState < video.HAVE_ENOUGH_DATA) {
-    await new Promise((resolve) =>
-      video.addEventListener('canplaythrough', resolve, { once: true }),
-    );
-  }
-  video.style.transform = 'none';
-  const [track] = (video.srcObject as MediaStream).getVideoTracks();
-  // A camera that refuses still works at its default resolution.
-  await track.applyConstraints(VIDEO_CONSTRAINTS).catch(() => undefined);
+export function openCameraStream(): Promise<MediaStream> {
+  return navigator.mediaDevices.getUserMedia({ video: VIDEO_CONSTRAINTS });
+}
+
+export function stopCameraStream(stream: MediaStream): void {
+  stream.getTracks().forEach((track) => track.stop());
+}
+
+/** Returns the object URL of a JPEG of the current frame. */
+export async function captureFrame(video: HTMLVideoElement, quality: number): Promise<string> {
+  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+  canvas.getContext('2d')?.drawImage(video, 0, 0);
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
 }
