@@ -27,12 +27,14 @@ async function addSpeechTexts(entry: StoredEntry): Promise<DictionaryEntry> {
  * next call loads the asset again.
  */
 export function createDictionary(assets = bundledAssets): Dictionary {
+  const shardsByLetter: Record<string, string[]> = {};
   let suggester: Suggester | undefined;
 
   async function findExactEntries(key: string): Promise<StoredEntry[]> {
     if (!/^[a-z]/.test(key)) return [];
-    const shard = await assets.shardLoaders[key[0]]();
-    return searchShard(shard.default, key);
+    const [letter] = key;
+    shardsByLetter[letter] ??= (await assets.shardLoaders[letter]()).default;
+    return searchShard(shardsByLetter[letter], key);
   }
 
   return {
