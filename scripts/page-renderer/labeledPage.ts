@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { getUnion } from '../../src/lib/page/detection/boxes';
+import { getPointBounds } from '../../src/lib/page/detection/boxes';
 import type { Box, Point, Size } from '../../src/lib/page/types';
 
 export const CHANNEL_COUNT = 3;
@@ -18,10 +18,9 @@ export interface LabeledPage extends Size {
   lines: LabeledWord[][];
 }
 
+/** Returns the bounds of `outline` in whole pixels. */
 export function getBounds(outline: Point[]): Box {
-  return getUnion(
-    outline.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y), width: 0, height: 0 })),
-  );
+  return getPointBounds(outline.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y) })));
 }
 
 export function getCorners({ x, y, width, height }: Box): Point[] {

@@ -31,6 +31,10 @@ export function getUnion(boxes: readonly Box[]): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+export function getPointBounds(points: readonly Point[]): Box {
+  return getUnion(points.map(({ x, y }) => ({ x, y, width: 0, height: 0 })));
+}
+
 /** Returns the shared extent along x; a negative value is the gap between the boxes. */
 export function getOverlapX(first: Box, second: Box): number {
   return Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);

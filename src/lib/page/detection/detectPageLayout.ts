@@ -59,14 +59,17 @@ export async function detectPageLayout(
   const scheduler = createScheduler(signal);
   const image = await decodeLuminance(workingJpeg, scheduler);
   const blocks = await findTextBlocks(image, scheduler);
-  const blockIndexes = blocks.flatMap((block, blockIndex) => block.map(() => blockIndex));
-  const measuredLines = await scheduler.map(blocks.flatMap(inferAscents), measureLine);
-  const lines = await scheduler.map(measuredLines, (measuredLine, index) => {
-    const words = splitWords(measuredLine, measuredLines);
-    return {
-      ...createTextLine(measuredLine.line, words, image, pageSize),
-      blockIndex: blockIndexes[index],
-    };
-  });
+  const contexts = blocks.map(inferAscents).flatMap((block, blockIndex) =>
+    block.map((line, index) => ({
+      line,
+      above: block[index - 1],
+      below: block[index + 1],
+      blockIndex,
+    })),
+  );
+  const measuredLines = await scheduler.map(contexts, ({ line }) => measureLine(line));
+  const lines = await scheduler.map(contexts, (context, index) =>
+    createTextLine(context, splitWords(measuredLines[index], measuredLines), image, pageSize),
+  );
   return { width: pageSize.width, height: pageSize.height, lines };
 }

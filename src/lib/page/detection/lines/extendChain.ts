@@ -33,7 +33,7 @@ interface Band {
 }
 
 /** How many letters at the end of a chain predict its continuation. */
-const FIT_LETTER_COUNT = 14;
+const FIT_LETTER_COUNT = 11;
 const MIN_SLICE_COUNT_TO_CLIP = 4;
 const MIN_LETTER_INK_SIMILARITY = 0.45;
 const MIN_CLIPPED_INK_SIMILARITY = 0.65;

@@ -18,7 +18,7 @@ const MARK_MARGIN = 0.7;
 const MAX_MARK_HEIGHT = 1.5;
 const MAX_MARK_WIDTH = 2.5;
 const MIN_MARK_ELEVATION = -0.35;
-const MAX_MARK_ELEVATION = 1.2;
+const MAX_MARK_ELEVATION = 1.3;
 /** In x-heights, for segments whose only tall feature is the dot of an i. */
 const MAX_DOT_ELEVATION = 1.55;
 

@@ -19,7 +19,6 @@ const MIN_ASCENT_SIMILARITY = 0.5;
 const MIN_TEXT_INK_SIMILARITY = 0.3;
 const MIN_DOUBTFUL_INK_SIMILARITY = 0.5;
 // Multiples of the ascent.
-const MAX_OVERLAP = 1.5;
 const MIN_GUTTER_WIDTH = 1.1;
 const MAX_UNSPANNED_GAP = 2.2;
 const MAX_SPANNED_GAP = 5;
@@ -86,9 +85,10 @@ function isWordSpace(left: Segment, right: Segment, textSegments: Segment[]): bo
 
 function canJoin(left: ScoredSegment, right: ScoredSegment): boolean {
   if (left.layer !== right.layer || getOverlapY(left.box, right.box) < -left.ascent) return false;
+  if (getRight(right.box) <= getRight(left.box)) return false;
   const gap = getGap(left, right);
   const areBothText = isText(left) && isText(right);
-  if (gap < -MAX_OVERLAP || gap > (areBothText ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP)) return false;
+  if (gap > (areBothText ? MAX_SPANNED_GAP : MAX_UNSPANNED_GAP)) return false;
   // An emphasized word differs from its neighbor in size or weight.
   if (areBothText && gap < MIN_GUTTER_WIDTH)
     return getMisalignment(left, right) < MAX_CLOSE_MISALIGNMENT;

@@ -1,3 +1,4 @@
+import { clamp } from '../../geometry';
 import { getBottom, getCenterX, getRight } from '../boxes';
 import { getLevel } from '../ink/inkLayer';
 import { type Glyph, toLayerPoint } from '../lines/glyphs';
@@ -20,7 +21,7 @@ const SAMPLE_HEIGHTS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 /** Returns the darkest level in the middle of the gap, from 0 (paper) to 1 (ink): a faint hairline. */
 function getResidualInk(
-  { right, boxWidth }: Gap,
+  { left, right, boxWidth }: Gap,
   { layer, baseline, ascent, xHeight, contrast }: Segment,
 ): number {
   const x = right.x - (boxWidth * ascent) / 2;
@@ -28,7 +29,9 @@ function getResidualInk(
   const levels = SAMPLE_HEIGHTS.map((height) =>
     getLevel(layer, toLayerPoint(layer, { x, y: baselineY - height * xHeight })),
   );
-  return Math.min(1, (right.component.paperLevel - Math.min(...levels)) / contrast);
+  // Where highlighter ends within the gap, its color is paper too.
+  const paperLevel = Math.min(left.component.paperLevel, right.component.paperLevel);
+  return clamp((paperLevel - Math.min(...levels)) / contrast, 0, 1);
 }
 
 /** Returns about 0 for a typical letter gap and 1 for a typical word gap. */
@@ -56,7 +59,7 @@ function getAdjacentWidth(gaps: Gap[], index: number, direction: 1 | -1): number
   return gaps[index]?.width ?? 1;
 }
 
-function isMark({ height }: Glyph, { xHeight }: Segment): boolean {
+export function isMark({ height }: Glyph, { xHeight }: Segment): boolean {
   return height < MIN_LETTER_HEIGHT * xHeight;
 }
 

@@ -1,13 +1,15 @@
 import { getOverlapX, getUnion } from '../boxes';
 import type { Glyph } from '../lines/glyphs';
+import type { Segment } from '../lines/segment';
 import { evaluateNetwork } from '../models/network';
 import spaceNetwork from '../models/space.generated.json';
-import { describeGaps } from './gapFeatures';
+import { describeGaps, isMark } from './gapFeatures';
 import type { MeasuredLine } from './spacing';
 
 /** Moves each group that has no letter, such as a spaced dash, into the nearest word. */
-function attachPunctuation(groups: Glyph[][], letters: Set<Glyph>): Glyph[][] {
-  const words = groups.filter((group) => group.some((glyph) => letters.has(glyph)));
+function attachPunctuation(groups: Glyph[][], line: Segment): Glyph[][] {
+  const words = groups.filter((group) => group.some((glyph) => !isMark(glyph, line)));
+  if (words.length === 0) return [groups.flat()];
   for (const punctuation of groups.filter((group) => !words.includes(group))) {
     const overlaps = words.map((word) => getOverlapX(getUnion(word), getUnion(punctuation)));
     words[overlaps.indexOf(Math.max(...overlaps))].push(...punctuation);
@@ -28,5 +30,5 @@ export function splitWords(measuredLine: MeasuredLine, pageLines: MeasuredLine[]
     if (spaces.has(gap)) groups.push([]);
     groups[groups.length - 1].push(gap.right);
   }
-  return attachPunctuation(groups, new Set(line.letters));
+  return attachPunctuation(groups, line);
 }
