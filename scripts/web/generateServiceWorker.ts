@@ -1,10 +1,10 @@
 import { generateSW } from 'workbox-build';
 
-const WEB_DIRECTORY = 'dist/web';
 const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
 
+const [webDirectory] = process.argv.slice(2);
 const { count, size, warnings } = await generateSW({
-  globDirectory: WEB_DIRECTORY,
+  globDirectory: webDirectory,
   globPatterns: ['**/*'],
   // The default ignores node_modules, which is where the export puts the fonts.
   globIgnores: ['metadata.json'],
@@ -16,7 +16,7 @@ const { count, size, warnings } = await generateSW({
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
-  swDest: `${WEB_DIRECTORY}/service-worker.js`,
+  swDest: `${webDirectory}/service-worker.js`,
 });
 
 if (warnings.length > 0) throw new Error(`service worker is incomplete: ${warnings.join(' ')}`);

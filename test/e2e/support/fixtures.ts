@@ -10,6 +10,12 @@ export const WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist/web');
 /** What Chromium itself logs for a request that a test has made fail. */
 export const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
+export async function startWebBackend(webDirectory: string): Promise<TestBackend> {
+  // The dictionary imports JSON without the attribute that Node requires and Metro rejects.
+  const { startTestBackend } = await tsImport('../../support/startTestBackend.ts', import.meta.url);
+  return startTestBackend({ webDirectory });
+}
+
 interface TestFixtures {
   /** Exempts console errors that match `pattern` from failing the test. */
   allowConsoleError: (pattern: RegExp) => void;
@@ -20,12 +26,7 @@ export const test = baseTest.extend<TestFixtures, { backend: TestBackend }>({
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
-      // The dictionary imports JSON without the attribute that Node requires and Metro rejects.
-      const { startTestBackend } = await tsImport(
-        '../../support/startTestBackend.ts',
-        import.meta.url,
-      );
-      const backend = await startTestBackend({ webDirectory: WEB_DIRECTORY });
+      const backend = await startWebBackend(WEB_DIRECTORY);
       await provide(backend);
       await backend.close();
     },
