@@ -6,9 +6,9 @@ import { cornerRadii, spacing } from '../../design/dimensions';
 import { useShutter } from '../../hooks/capture/useShutter';
 import { usePalette } from '../../hooks/usePalette';
 import type { CapturedPhoto } from '../../lib/images/types';
-import { prepareBrowserCamera } from '../../lib/platform/browserCamera';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { BrowserCameraView } from './BrowserCameraView';
 import { CaptureLayout } from './CaptureLayout';
 
 const SHUTTER_DIAMETER = 84;
