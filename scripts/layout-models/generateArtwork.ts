@@ -70,7 +70,10 @@ const drawScribbles: DrawElement = (random, region) => {
     stroke-width="${random.getMagnitude(1, 6)}" stroke-linecap="round"/>`;
 };
 
-/** Path data within a unit square: a blade, a dash, a dot, a window, a scale, a leaf, a tuft, a wave. */
+/**
+ * Path data within a unit square: a blade, a dash, a dot, a window, a scale, a leaf, a tuft, a
+ * wave.
+ */
 const MOTIFS = [
   'M0 -.5Q.15 0 0 .5',
   'M0 -.5V.5',

@@ -118,7 +118,9 @@ function generateKernel(random: Random): number[] {
   return random.getBoolean(0.55) ? IDENTITY_KERNEL : random.getItem(CAMERA_KERNELS);
 }
 
-/** Renders and photographs a random arrangement of text and pictures. Equal seeds give equal pages. */
+/**
+ * Renders and photographs a random arrangement of text and pictures. Equal seeds give equal pages.
+ */
 export async function generatePage(seed: number): Promise<TrainingPage> {
   const random = createRandom(seed);
   const bodyStyle = generateTextStyle(random);

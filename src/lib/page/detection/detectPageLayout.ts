@@ -15,7 +15,10 @@ import { removeDuplicates } from './structure/removeDuplicates';
 import { measureLine } from './words/spacing';
 import { splitWords } from './words/splitWords';
 
-/** Stored with a cached layout. Increment it when detection changes, so that pages are analyzed again. */
+/**
+ * Stored with a cached layout. Increment it when detection changes, so that pages are analyzed
+ * again.
+ */
 export const LAYOUT_VERSION = 1;
 
 /** From 0 to 1. A higher quality keeps more sensor noise and takes longer to decode. */
@@ -47,9 +50,9 @@ async function findTextBlocks(image: GrayImage, scheduler: Scheduler): Promise<S
 }
 
 /**
- * Finds the lines and words of a page, in pixels of `pageSize`, yielding to the event loop throughout.
- * `workingJpeg` is the page as a baseline JPEG of `getWorkingSize(pageSize)`. Rejects if it cannot
- * be decoded or if `signal` is aborted.
+ * Finds the lines and words of a page, in pixels of `pageSize`, yielding to the event loop
+ * throughout. `workingJpeg` is the page as a baseline JPEG of `getWorkingSize(pageSize)`. Rejects
+ * if it cannot be decoded or if `signal` is aborted.
  */
 export async function detectPageLayout(
   workingJpeg: Uint8Array,

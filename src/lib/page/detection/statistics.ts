@@ -31,7 +31,9 @@ export function getSimilarity(first: number, second: number): number {
   return first < second ? first / second : second / first;
 }
 
-/** Ridge regression: `priorWeight`, in squared pixels, pulls a short line's slope to `priorSlope`. */
+/**
+ * Ridge regression: `priorWeight`, in squared pixels, pulls a short line's slope to `priorSlope`.
+ */
 export function fitLine(
   points: readonly Point[],
   priorSlope: number,

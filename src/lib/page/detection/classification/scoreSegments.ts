@@ -44,7 +44,9 @@ function getLetterEvidence(segment: Segment, network: Network): LetterEvidence {
   return { segment, logits, strength, relativeContrast: getRelativeContrast(segment) };
 }
 
-/** A short line is likely to be text if it is printed like the page's long lines, or next to one. */
+/**
+ * A short line is likely to be text if it is printed like the page's long lines, or next to one.
+ */
 function getContextFeatures(
   { segment, relativeContrast }: LetterEvidence,
   references: LetterEvidence[],

@@ -23,7 +23,9 @@ export function sampleLetters({ letters }: Segment, count: number): Glyph[] {
   );
 }
 
-/** Returns the contrast as a fraction of the lighter of ink and paper, which shadow does not change. */
+/**
+ * Returns the contrast as a fraction of the lighter of ink and paper, which shadow does not change.
+ */
 export function getRelativeContrast({ letters, layer }: Segment): number {
   const { contrast, paperLevel } = letters[letters.length >> 1].component;
   const lighterLevel =

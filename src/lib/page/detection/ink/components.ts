@@ -63,7 +63,9 @@ export function measureComponent(runs: Run[], layer: InkLayer): Component {
   };
 }
 
-/** Returns the components of `layer` that have the size of a letter, a word or a punctuation mark. */
+/**
+ * Returns the components of `layer` that have the size of a letter, a word or a punctuation mark.
+ */
 export async function findComponents(layer: InkLayer, scheduler: Scheduler): Promise<Component[]> {
   const groups = groupRuns(await findRuns(layer, scheduler));
   const components = await scheduler.map(groups, (runs) => measureComponent(runs, layer));

@@ -72,7 +72,9 @@ export function erodeImage(image: GrayImage): GrayImage {
   return applyKernel(image, writeMinimums);
 }
 
-/** Fills dark features up to two pixels wide, except on the border, past which they may continue. */
+/**
+ * Fills dark features up to two pixels wide, except on the border, past which they may continue.
+ */
 export function closeImage(image: GrayImage): GrayImage {
   const { width, pixels } = image;
   const dilated = applyKernel(image, writeMaximums);

@@ -14,7 +14,9 @@ export interface Run {
   parent: Run | null;
 }
 
-/** About twice the runs of a newspaper page. A layer with more is texture, and is slow to analyze. */
+/**
+ * About twice the runs of a newspaper page. A layer with more is texture, and is slow to analyze.
+ */
 const MAX_RUN_COUNT = 250_000;
 
 export function createRun(y: number, start: number, end: number): Run {

@@ -76,7 +76,10 @@ function transformColumns(
 
 const transposedBlock = new Int32Array(BLOCK_SIZE * BLOCK_SIZE);
 
-/** Writes the pixels of one block of multiplied `coefficients` at `offset`, with rows `stride` apart. */
+/**
+ * Writes the pixels of one block of multiplied `coefficients` at `offset`, with rows `stride`
+ * apart.
+ */
 export function applyInverseDct(
   coefficients: Int32Array,
   pixels: Uint8ClampedArray,

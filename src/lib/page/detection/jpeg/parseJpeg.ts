@@ -72,7 +72,9 @@ function removeMarkers(data: Uint8Array): Uint8Array {
   return scan.subarray(0, length);
 }
 
-/** Parses a single-scan baseline JPEG (ITU-T T.81), the kind that iOS, Android and browsers write. */
+/**
+ * Parses a single-scan baseline JPEG (ITU-T T.81), the kind that iOS, Android and browsers write.
+ */
 export function parseJpeg(bytes: Uint8Array): BaselineJpeg {
   if (bytes[0] !== MARKER_PREFIX || bytes[1] !== START_OF_IMAGE) {
     throw new Error('image is not a JPEG: it has no start-of-image marker');

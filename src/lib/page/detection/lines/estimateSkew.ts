@@ -5,7 +5,9 @@ import { getSlices, type Glyph } from './glyphs';
 const MIN_CHAIN_LENGTH = 3;
 const MAX_SLOPE = Math.tan(Math.PI / 6);
 
-/** Returns the page's clockwise tilt in radians: the median slope, weighted to long, dark chains. */
+/**
+ * Returns the page's clockwise tilt in radians: the median slope, weighted to long, dark chains.
+ */
 export function estimateSkew(chains: Glyph[][]): number {
   const votes = chains
     .filter((chain) => chain.length >= MIN_CHAIN_LENGTH)

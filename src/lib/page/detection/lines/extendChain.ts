@@ -151,7 +151,9 @@ function predictBand(letters: Glyph[], direction: Direction, letterHeight: numbe
   };
 }
 
-/** Follows the line of `chain` in one direction, as far as the first gap wider than a word space. */
+/**
+ * Follows the line of `chain` in one direction, as far as the first gap wider than a word space.
+ */
 export function extendChain(chain: Glyph[], direction: Direction, context: TraceContext): Glyph[] {
   const letters = direction > 0 ? [...chain] : [...chain].reverse();
   let letterHeight = getLetterHeight(getSlices(chain));

@@ -3,7 +3,9 @@ import { getSimilarity } from '../statistics';
 
 const MIN_HEIGHT_SIMILARITY = 0.85;
 
-/** Gives a line with no tall letters, such as "was over", the ascent of a neighbor in the same type. */
+/**
+ * Gives a line with no tall letters, such as "was over", the ascent of a neighbor in the same type.
+ */
 export function inferAscents(block: Segment[]): Segment[] {
   return block.map((line, index) => {
     const neighbor = block[index - 1] ?? block[index + 1];

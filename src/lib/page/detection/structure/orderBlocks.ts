@@ -11,7 +11,9 @@ interface Block extends Box {
 }
 
 const MIN_SPREAD_ASPECT_RATIO = 1.2;
-/** Perspective makes the boxes of adjacent columns overlap by up to this fraction of their width. */
+/**
+ * Perspective makes the boxes of adjacent columns overlap by up to this fraction of their width.
+ */
 const COLUMN_OVERLAP_TOLERANCE = 0.2;
 
 function isSpread({ width, height }: Size): boolean {

@@ -19,7 +19,9 @@ const MAX_RELATIVE_WIDTH = 1.5;
 const MIN_LETTER_HEIGHT = 0.75;
 const SAMPLE_HEIGHTS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-/** Returns the darkest level in the middle of the gap, from 0 (paper) to 1 (ink): a faint hairline. */
+/**
+ * Returns the darkest level in the middle of the gap, from 0 (paper) to 1 (ink): a faint hairline.
+ */
 function getResidualInk(
   { left, right, boxWidth }: Gap,
   { layer, baseline, ascent, xHeight, contrast }: Segment,
@@ -76,7 +78,9 @@ function getSpanWidth(gaps: Gap[], { ascent }: Segment): number {
   return (gaps[gaps.length - 1].right.x - getRight(gaps[0].left)) / ascent;
 }
 
-/** The punctuation and specks between two letters hold at most one space, usually their widest gap. */
+/**
+ * The punctuation and specks between two letters hold at most one space, usually their widest gap.
+ */
 function getSpanFeatures(gap: Gap, span: Gap[], line: Segment): number[] {
   return [
     Number(span.every(({ boxWidth }) => boxWidth <= gap.boxWidth)),

@@ -44,7 +44,9 @@ export function measureLine(line: Segment): MeasuredLine {
   return { line, gaps, ...estimateSpacing(gaps) };
 }
 
-/** Returns the spacing of the lines in the same type, since a short line says little about its own. */
+/**
+ * Returns the spacing of the lines in the same type, since a short line says little about its own.
+ */
 export function getPageSpacing({ line }: MeasuredLine, pageLines: MeasuredLine[]): Spacing {
   const peers = pageLines.filter(
     ({ line: other }) =>
