@@ -11,39 +11,35 @@ import { AppText } from '../AppText';
 
 const MIN_TOP_CLEARANCE = 110;
 
-/** A tool's first-use hint, over the page. The page's own hint is always among the controls. */
-export function ToolHint({ viewer }: { viewer: PageViewerState }): ReactNode {
-  const { selection } = viewer.wordWindow;
+/** Lies at the top of the page, unless the framed word or the current line is there. */
+function HintBanner({ viewer, text }: { viewer: PageViewerState; text: string }): ReactNode {
   const { viewport, animatedTransform } = viewer.pageTransform;
   const { animatedEdge } = viewer.guide;
-  const palette = usePalette();
-  const hintId = useFirstUseHint({
-    wordWindow: selection !== null && !selection.isKeyboardOpen,
-    tracker: viewer.tools.isTrackerOn,
-    pointer: viewer.tools.isPointerOn,
-  });
-  // The hint keeps clear of the framed word or the current line.
-  const frame = selection?.frame;
+  const frame = viewer.wordWindow.selection?.frame;
+  const backgroundColor = usePalette().cardText;
   const positionStyle = useAnimatedStyle(() => {
     const { y } = toScreenPoint(animatedTransform.get(), frame ?? animatedEdge.get());
     return { justifyContent: y > MIN_TOP_CLEARANCE ? 'flex-start' : 'flex-end' };
   });
   return (
-    <Animated.View
-      aria-live="polite"
-      style={[styles.region, { bottom: viewport.bottomInset }, positionStyle]}
-    >
-      {hintId !== null && hintId !== 'page' && (
-        <AppText
-          color="handle"
-          maxScale={1.25}
-          isCentered
-          style={[styles.hint, { backgroundColor: palette.cardText }]}
-        >
-          {HINTS[hintId]}
-        </AppText>
-      )}
+    <Animated.View style={[styles.region, { bottom: viewport.bottomInset }, positionStyle]}>
+      <AppText color="handle" maxScale={1.25} isCentered style={[styles.hint, { backgroundColor }]}>
+        {text}
+      </AppText>
     </Animated.View>
+  );
+}
+
+export function ToolHint({ viewer }: { viewer: PageViewerState }): ReactNode {
+  const { selection } = viewer.wordWindow;
+  const hintId = useFirstUseHint({
+    wordWindow: selection !== null && !selection.isKeyboardOpen,
+    tracker: viewer.tools.isTrackerOn,
+    pointer: viewer.tools.isPointerOn,
+  });
+  // The page's own hint is always shown, among the controls.
+  return (
+    hintId !== null && hintId !== 'page' && <HintBanner viewer={viewer} text={HINTS[hintId]} />
   );
 }
 

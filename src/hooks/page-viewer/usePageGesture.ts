@@ -7,14 +7,9 @@ import {
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { addOffset } from '../../lib/page/geometry';
+import { followTouches, measureTouchGroup, type TouchGroup } from '../../lib/page/touchGroup';
 import type { Point } from '../../lib/page/types';
-import {
-  clampTransform,
-  type Viewport,
-  type ViewTransform,
-  zoomAtPoint,
-} from '../../lib/page/viewTransform';
+import type { Viewport, ViewTransform } from '../../lib/page/viewTransform';
 import type { OverlayDrag } from './useOverlayDrag';
 
 /** A finger that moves further than this is dragging, not tapping. */
@@ -50,12 +45,6 @@ function classifyPress({ allTouches, changedTouches }: GestureTouchEvent, previo
   return { time, kind: isHandResting ? 'besideRestingHand' : 'pinch' };
 }
 
-function getFocus(touches: TouchData[]): Point & { touchCount: number } {
-  'worklet';
-  const sum = touches.reduce(addOffset, { x: 0, y: 0 });
-  return { x: sum.x / touches.length, y: sum.y / touches.length, touchCount: touches.length };
-}
-
 /**
  * Returns the one gesture of the page and its overlays, which runs on the UI thread. Overlays are
  * hit-tested instead of having nested gestures, so that a tap or a pinch also works on top of them.
@@ -67,8 +56,7 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
   /** The finger that is on an overlay; null when a drag moves the page. */
   const overlayTouchId = useSharedValue<number | null>(null);
   const latestPress = useSharedValue<Press>({ time: 0, kind: 'single' });
-  /** Unlike a pinch event's focal point, this is relative to the viewport on every platform. */
-  const focus = useSharedValue({ x: 0, y: 0, touchCount: 0 });
+  const touchGroup = useSharedValue<TouchGroup>({ x: 0, y: 0, radius: 1, touchCount: 0 });
 
   function startDrag(): void {
     'worklet';
@@ -76,14 +64,14 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
     scheduleOnRN(setIsDragging, true);
   }
 
+  // `Gesture.Pinch` ignores the first 45 points in a browser, and would update every style twice.
   function movePage(touches: TouchData[]): void {
     'worklet';
-    const [previous, current] = [focus.get(), getFocus(touches)];
-    focus.set(current);
-    // The focus jumps when a finger lifts.
-    if (current.touchCount !== previous.touchCount) return;
-    const offset = { x: current.x - previous.x, y: current.y - previous.y };
-    animatedTransform.set(clampTransform(addOffset(animatedTransform.get(), offset), viewport));
+    const [previous, current] = [touchGroup.get(), measureTouchGroup(touches)];
+    if (!isDragging.get() && Math.abs(current.radius - previous.radius) > TAP_SLOP) startDrag();
+    if (!isDragging.get()) return;
+    touchGroup.set(current);
+    animatedTransform.set(followTouches(animatedTransform.get(), viewport, previous, current));
   }
 
   const pan = Gesture.Pan()
@@ -92,7 +80,7 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
     .onBegin(() => scheduleOnRN(onTouchStart))
     .onTouchesDown((event) => {
       latestPress.set(classifyPress(event, latestPress.get()));
-      focus.set(getFocus(event.allTouches));
+      touchGroup.set(measureTouchGroup(event.allTouches));
       if (isDragging.get()) return;
       const [touch] = event.changedTouches;
       overlayTouchId.set(
@@ -101,10 +89,9 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
     })
     .onStart(startDrag)
     .onTouchesMove(({ allTouches }) => {
-      if (!isDragging.get()) return;
       const overlayTouch = allTouches.find(({ id }) => id === overlayTouchId.get());
-      if (overlayTouch) moveOverlay(overlayTouch);
-      else if (overlayTouchId.get() === null) movePage(allTouches);
+      if (overlayTouchId.get() === null) movePage(allTouches);
+      else if (overlayTouch && isDragging.get()) moveOverlay(overlayTouch);
     })
     .onFinalize(() => {
       const isOnPage = overlayTouchId.get() === null;
@@ -112,15 +99,6 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
       scheduleOnRN(onTouchEnd, isDragging.get() && isOnPage ? animatedTransform.get() : null);
       scheduleOnRN(setIsDragging, false);
       isDragging.set(false);
-    });
-
-  const pinch = Gesture.Pinch()
-    .onStart(startDrag)
-    .onChange(({ scaleChange }) => {
-      if (overlayTouchId.get() !== null) return;
-      const transform = animatedTransform.get();
-      const scale = transform.scale * scaleChange;
-      animatedTransform.set(zoomAtPoint(transform, viewport, focus.get(), scale));
     });
 
   const tap = Gesture.Tap()
@@ -131,5 +109,5 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
         scheduleOnRN(onTap, { x, y }, animatedTransform.get());
     });
 
-  return Gesture.Simultaneous(pan, pinch, tap);
+  return Gesture.Simultaneous(pan, tap);
 }
