@@ -6,8 +6,8 @@ import { recognizeCrop } from './recognizeCrop';
 import { startModelPool } from './startModelPool';
 import type { RecognitionService } from './types';
 
-/** Each thread holds its own copy of the models. */
-const MAX_DEFAULT_THREAD_COUNT = 4;
+/** Each thread holds its own copy of the models; a fourth takes the process close to 500 MB. */
+const MAX_DEFAULT_THREAD_COUNT = 3;
 
 export async function createRecognitionService(
   threadCount = Math.min(availableParallelism(), MAX_DEFAULT_THREAD_COUNT),

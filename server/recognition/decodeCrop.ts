@@ -15,6 +15,15 @@ function rejectCorruptJpeg(cause: unknown): never {
   throw new HttpError(400, 'JPEG is truncated or corrupt', { cause });
 }
 
+function toGrayLevels(rgb: Buffer): Float32Array {
+  const levels = new Float32Array(rgb.length / 3);
+  for (let index = 0; index < levels.length; index++) {
+    const luma = 0.3 * rgb[3 * index] + 0.59 * rgb[3 * index + 1] + 0.11 * rgb[3 * index + 2];
+    levels[index] = luma / 127.5 - 1;
+  }
+  return levels;
+}
+
 /** Decodes an uploaded crop at the working size. Throws a 4xx `HttpError` for an invalid file. */
 export async function decodeCrop(jpeg: Buffer): Promise<GrayImage> {
   if (jpeg.length === 0) throw new HttpError(400, 'file is empty');
@@ -29,10 +38,8 @@ export async function decodeCrop(jpeg: Buffer): Promise<GrayImage> {
   }
   const { data, info } = await image
     .resize(WORKING_WIDTH, WORKING_HEIGHT, { fit: 'inside', withoutEnlargement: true })
-    .grayscale()
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(rejectCorruptJpeg);
-  const pixels = new Float32Array(data).map((level) => level / 127.5 - 1);
-  return { width: info.width, height: info.height, pixels };
+  return { width: info.width, height: info.height, pixels: toGrayLevels(data) };
 }

@@ -23,7 +23,7 @@ const MAX_LINE_ANGLE = 0.6;
 /** The detector marks a shrunken kernel of each line; this ratio restores the line's height. */
 const UNCLIP_RATIO = 2.1;
 /** In line heights. The detector often stops short of a hyphen, an "I" or a capital. */
-const LINE_EXTENSION = 2;
+const LINE_EXTENSION = 3.5;
 /** In line heights. */
 const MAX_CROP_OVERHANG = 0.15;
 

@@ -30,7 +30,7 @@ export async function readCenterWord(
   runModel: RunModel,
 ): Promise<Reading | undefined> {
   const inputWidth = (stretch * line.width * INPUT_HEIGHT) / line.height;
-  const frameCount = clamp(Math.ceil(inputWidth / FRAME_WIDTH), MIN_FRAME_COUNT, MAX_FRAME_COUNT);
+  const frameCount = clamp(Math.round(inputWidth / FRAME_WIDTH), MIN_FRAME_COUNT, MAX_FRAME_COUNT);
   const input = extractRegion(crop, line, {
     width: frameCount * FRAME_WIDTH,
     height: INPUT_HEIGHT,

@@ -20,7 +20,7 @@ const DETECTION_PASSES = [
 /** Condensed print costs less to read, and a doubtful result is read again anyway. */
 const WHOLE_CROP_STRETCH = 0.75;
 /** In crop heights. */
-const WHOLE_CROP_PADDING = 0.2;
+const WHOLE_CROP_PADDING = 0.1;
 const MIN_TIGHT_COVERAGE = 0.5;
 const MAX_LETTER_CROP_ASPECT = 1.4;
 /** In line heights. A reading from farther away is of another word: the detector missed ours. */

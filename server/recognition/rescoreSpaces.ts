@@ -30,6 +30,7 @@ const WEIGHTS = {
   isAtLineEnd: 3.9,
   hasPunctuation: -10,
   isUpperCase: -3,
+  isDoubled: -4,
 };
 
 function findCharacterPairs(frames: Frame[], line: GrayImage): CharacterPair[] {
@@ -59,7 +60,8 @@ function getSpaceProbability(pair: CharacterPair, letterGapWidth: number, frames
     WEIGHTS.logGapRatio * Math.log(gapRatio) +
     WEIGHTS.isAtLineEnd * Number(isAtLineEnd) +
     WEIGHTS.hasPunctuation * Number(/['-]/.test(text)) +
-    WEIGHTS.isUpperCase * Number(/[A-Z]{2}/.test(text));
+    WEIGHTS.isUpperCase * Number(/[A-Z]{2}/.test(text)) +
+    WEIGHTS.isDoubled * Number(text[0] === text[1]);
   return 1 / (1 + Math.exp(-logit));
 }
 
