@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 
 import { createRecognitionQueue } from './createRecognitionQueue';
-import { loadLexicon } from './lexicon';
+import { loadLexicon } from './decoding/lexicon';
 import { recognizeCrop } from './recognizeCrop';
 import { startModelPool } from './startModelPool';
 import type { RecognitionService } from './types';

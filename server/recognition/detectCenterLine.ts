@@ -1,6 +1,6 @@
 import type { Point } from '../../src/lib/page/types';
-import { findConnectedPixels } from './findConnectedPixels';
-import { extractRegion } from './extractRegion';
+import { extractRegion } from './imaging/extractRegion';
+import { findConnectedPixels } from './imaging/findConnectedPixels';
 import {
   findNearest,
   fitRegion,
@@ -9,7 +9,7 @@ import {
   getImageCenter,
   getPrincipalAngle,
   toRegionPoint,
-} from './regions';
+} from './imaging/regions';
 import type { GrayImage, Region, RunModel } from './types';
 
 /** The detector requires each input side to be a multiple of this. */

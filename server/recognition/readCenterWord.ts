@@ -1,10 +1,10 @@
 import { clamp, getDistance } from '../../src/lib/page/geometry';
-import { decodeWord } from './decodeWord';
-import type { Distribution } from './distribution';
-import { decodeBestPath, FRAME_WIDTH, parseFrames } from './frames';
-import { extractRegion } from './extractRegion';
-import { getAxisPoint, getImageCenter } from './regions';
-import { rescoreSpaces } from './rescoreSpaces';
+import { decodeWord } from './decoding/decodeWord';
+import type { Distribution } from './decoding/distribution';
+import { decodeBestPath, FRAME_WIDTH, parseFrames } from './decoding/frames';
+import { rescoreSpaces } from './decoding/rescoreSpaces';
+import { extractRegion } from './imaging/extractRegion';
+import { getAxisPoint, getImageCenter } from './imaging/regions';
 import type { GrayImage, Region, RunModel } from './types';
 
 /** What one run of the recognizer found at the word nearest the center of the crop. */

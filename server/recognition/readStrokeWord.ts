@@ -1,7 +1,7 @@
 import { getDistance } from '../../src/lib/page/geometry';
 import type { Point } from '../../src/lib/page/types';
-import { findConnectedPixels } from './findConnectedPixels';
-import { extractRegion } from './extractRegion';
+import { extractRegion } from './imaging/extractRegion';
+import { findConnectedPixels } from './imaging/findConnectedPixels';
 import {
   findNearest,
   fitRegion,
@@ -9,12 +9,15 @@ import {
   getImageCenter,
   getPrincipalAngle,
   toRegionPoint,
-} from './regions';
+} from './imaging/regions';
 import type { GrayImage, Region } from './types';
 
 /** An ink component, measured in stroke heights from the center of the reference stroke. */
 interface Glyph {
-  /** `|` a bare stroke, `I` one with serifs, `'` a high mark, `.` a low mark, `?` anything else. */
+  /**
+   * `|` a bare stroke, `I` one with serifs, `'` a high mark, `.` a low mark, `?` anything else.
+   * In a word, `^` joins two glyphs that lie one above the other.
+   */
   shape: string;
   left: number;
   right: number;
@@ -27,6 +30,7 @@ const STROKE_SHAPES = [
 const STROKE_WORDS = [
   { text: 'I', shape: /^'{0,2}\|(\.'{0,2})?$/ },
   { text: "I'll", shape: /^'{0,2}[|I]'[|I]{2}$/ },
+  { text: 'ill', shape: /^([|I]\^'|'\^[|I])[|I]{2}\.?$/ },
 ];
 
 const WORKING_ROW_COUNT = 96;
@@ -39,7 +43,9 @@ const MAX_STROKE_ANGLE = 0.4;
 
 // In stroke heights.
 const MAX_CENTER_DISTANCE = 0.8;
-const MAX_DESCENT = 0.3;
+const CAP_LINE = -0.5;
+const BASELINE = 0.5;
+const DESCENDER_LINE = 0.8;
 const MAX_MARK_HEIGHT = 0.5;
 const MIN_SPACE_WIDTH = 0.33;
 
@@ -67,10 +73,10 @@ function measureGlyph(points: Point[], stroke: Region): Glyph[] {
     const values = offsets.map((offset) => offset[axis] / stroke.height);
     return [Math.min(...values), Math.max(...values)];
   });
-  if (bottom < -0.5 || top > 0.5 + MAX_DESCENT) return [];
-  if (bottom - top < MAX_MARK_HEIGHT && top < 0.5)
-    return [{ shape: top < 0 ? "'" : '.', left, right }];
-  return [{ shape: classifyStroke(points), left, right }];
+  if (bottom < CAP_LINE || top > DESCENDER_LINE) return [];
+  const isMark = bottom - top < MAX_MARK_HEIGHT && top < BASELINE;
+  const markShape = top < 0 ? "'" : '.';
+  return [{ shape: isMark ? markShape : classifyStroke(points), left, right }];
 }
 
 function groupIntoWords(glyphs: Glyph[]): Glyph[] {
@@ -78,9 +84,12 @@ function groupIntoWords(glyphs: Glyph[]): Glyph[] {
   for (const glyph of glyphs.toSorted((first, second) => first.left - second.left)) {
     const word = words.at(-1);
     if (word && glyph.left - word.right < MIN_SPACE_WIDTH) {
-      word.shape += glyph.shape;
+      const isStacked = (glyph.left + glyph.right) / 2 < word.right;
+      word.shape += isStacked ? `^${glyph.shape}` : glyph.shape;
       word.right = Math.max(word.right, glyph.right);
-    } else words.push({ ...glyph });
+    } else {
+      words.push({ ...glyph });
+    }
   }
   return words;
 }
@@ -98,8 +107,8 @@ function findInkComponents(crop: GrayImage): { components: Point[][]; center: Po
 }
 
 /**
- * Returns "I" or "I'll" if the word nearest the center has that shape. They are only upright
- * strokes, which the detector misses and the recognizer reads as Chinese characters.
+ * Returns "I", "I'll" or "ill" if the word nearest the center has that shape. They are only
+ * upright strokes, which the detector misses and the recognizer reads as Chinese characters.
  */
 export function readStrokeWord(crop: GrayImage): string | undefined {
   const { components, center } = findInkComponents(crop);

@@ -1,9 +1,9 @@
-import { chooseWord, type WordChoice } from './chooseWord';
+import { chooseWord, type WordChoice } from './decoding/chooseWord';
+import type { Lexicon } from './decoding/lexicon';
 import { detectCenterLine } from './detectCenterLine';
-import type { Lexicon } from './lexicon';
+import { getCenteredRegion } from './imaging/regions';
 import { readCenterWord, type Reading } from './readCenterWord';
 import { readStrokeWord } from './readStrokeWord';
-import { getCenteredRegion } from './regions';
 import type { GrayImage, RecognitionResult, RunModel } from './types';
 
 interface Models {
@@ -27,8 +27,9 @@ const MAX_LETTER_CROP_ASPECT = 1.4;
 const MAX_CENTER_DISTANCE = 0.75;
 const CONCLUSIVE_POSTERIOR = 0.95;
 const CONCLUSIVE_SUPPORT = 0.5;
-/** Pictures score less, because each pass reads them differently. */
-const MIN_POSTERIOR = 0.33;
+const MIN_POSTERIOR = 0.15;
+/** For one or two characters, which is what shapes in a picture are read as. */
+const MIN_SHORT_WORD_POSTERIOR = 0.45;
 /** The posterior understates the measured accuracy; this power of it is closer and still safe. */
 const CALIBRATION_EXPONENT = 0.7;
 /** A short word that may be a lone "I" between slices of its neighbors, as "did" from "d I d". */
@@ -39,6 +40,10 @@ const NO_WORD: RecognitionResult = { text: '', confidence: 0 };
 
 function isConclusive(word: WordChoice | undefined): boolean {
   return !!word && word.posterior >= CONCLUSIVE_POSTERIOR && word.support >= CONCLUSIVE_SUPPORT;
+}
+
+function isCredible({ text, posterior }: WordChoice): boolean {
+  return posterior >= (text.length > 2 ? MIN_POSTERIOR : MIN_SHORT_WORD_POSTERIOR);
 }
 
 function isCentered(reading: Reading): boolean {
@@ -57,7 +62,10 @@ function isCredibleUndetected(word: WordChoice, crop: GrayImage): boolean {
 }
 
 function combineReadings(readings: Reading[], lexicon: Lexicon): WordChoice | undefined {
-  const selection = readings.some(isCentered) ? readings.filter(isCentered) : readings;
+  // A lone letter away from the center is usually the edge of a page or of a picture.
+  const selection = readings.some(isCentered)
+    ? readings.filter(isCentered)
+    : readings.filter(({ letterCount }) => letterCount > 1);
   return chooseWord(
     selection.map(({ spellings }) => spellings),
     lexicon,
@@ -98,7 +106,7 @@ export async function recognizeCrop(crop: GrayImage, models: Models): Promise<Re
     const text = readStrokeWord(crop);
     if (text && text !== word?.text) return { text, confidence: STROKE_WORD_CONFIDENCE };
   }
-  if (!word || word.posterior < MIN_POSTERIOR) return NO_WORD;
+  if (!word || !isCredible(word)) return NO_WORD;
   const confidence = word.posterior ** CALIBRATION_EXPONENT;
   return { text: word.text, confidence: Number(confidence.toFixed(2)) };
 }

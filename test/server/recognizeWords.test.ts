@@ -56,6 +56,8 @@ describe.each([
     ['and then [Kopano] said', 'Kopano'],
     ['he cried [“Whaaat?”] and', 'Whaaat'],
     ['a green [zorblat] came', 'zorblat'],
+    ['it was [brillig] and', 'brillig'],
+    ['a loud [RATTLE!] came', 'RATTLE'],
     ['said Mr [Feld] to them', 'Feld'],
     ['there were [25] ducks', '25'],
   ])('of "%s" gives %s', async (text, expected) => {
@@ -66,6 +68,7 @@ describe.each([
     test.each([
       ['what did [I] do', 'I'],
       ['it was [a] dog', 'a'],
+      ['he was [ill] today', 'ill'],
       ['and now [I’m] here', "I'm"],
       ['and then [I’ll] go', "I'll"],
     ])('of "%s" gives %s', async (text, expected) => {

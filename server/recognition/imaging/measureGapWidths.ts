@@ -1,5 +1,5 @@
-import { getSum } from '../../src/lib/page/detection/statistics';
-import type { GrayImage } from './types';
+import { getSum } from '../../../src/lib/page/detection/statistics';
+import type { GrayImage } from '../types';
 
 /** The fraction of rows ignored at the top and the bottom, where other lines intrude. */
 const ROW_MARGIN = 0.22;

@@ -1,4 +1,4 @@
-import type { Point } from '../../src/lib/page/types';
+import type { Point } from '../../../src/lib/page/types';
 
 /** Returns the 4-connected components of the pixels that pass `isForeground`. */
 export function findConnectedPixels(

@@ -1,6 +1,6 @@
-import { getMean } from '../../src/lib/page/detection/statistics';
-import type { Point, Size } from '../../src/lib/page/types';
-import type { Region } from './types';
+import { getMean } from '../../../src/lib/page/detection/statistics';
+import type { Point, Size } from '../../../src/lib/page/types';
+import type { Region } from '../types';
 
 export function findNearest<Item>(
   items: Item[],

@@ -1,5 +1,5 @@
-import { loadCommonWords } from '../../assets/dictionary';
-import { normalizeWord } from '../../src/lib/dictionary/normalizeWord';
+import { loadCommonWords } from '../../../assets/dictionary';
+import { normalizeWord } from '../../../src/lib/dictionary/normalizeWord';
 
 export interface Lexicon {
   /** Returns how many times likelier `spelling` is to be printed than an unknown word is. */

@@ -1,4 +1,4 @@
-import { getSum } from '../../src/lib/page/detection/statistics';
+import { getSum } from '../../../src/lib/page/detection/statistics';
 import { applyConfusions } from './applyConfusions';
 import { addProbability, type Distribution, sortByProbability } from './distribution';
 import type { Lexicon } from './lexicon';
@@ -26,12 +26,12 @@ function averageSpellings(readings: Distribution[], lexicon: Lexicon): Distribut
 
 /**
  * Returns the word with the highest posterior probability, given several `readings` of it.
- * Spellings that differ only in case are one word, which takes the most probable case.
+ * Spellings that differ only in case or accents are one word, written as the most probable.
  */
 export function chooseWord(readings: Distribution[], lexicon: Lexicon): WordChoice | undefined {
   const wordsByKey = new Map<string, { text: string; support: number; score: number }>();
   for (const [spelling, probability] of sortByProbability(averageSpellings(readings, lexicon))) {
-    const key = spelling.toLowerCase();
+    const key = spelling.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
     const word = wordsByKey.get(key) ?? { text: spelling, support: 0, score: 0 };
     word.support += probability;
     word.score += probability * lexicon.getPrior(spelling);

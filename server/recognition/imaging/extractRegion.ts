@@ -1,7 +1,7 @@
-import { getQuantile } from '../../src/lib/page/detection/statistics';
-import { clamp } from '../../src/lib/page/geometry';
-import type { Size } from '../../src/lib/page/types';
-import type { GrayImage, Region } from './types';
+import { getQuantile } from '../../../src/lib/page/detection/statistics';
+import { clamp } from '../../../src/lib/page/geometry';
+import type { Size } from '../../../src/lib/page/types';
+import type { GrayImage, Region } from '../types';
 
 const SAMPLE_COUNT = 600;
 const CLIPPED_FRACTION = 0.005;

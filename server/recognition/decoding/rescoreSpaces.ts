@@ -1,4 +1,6 @@
-import { getQuantile } from '../../src/lib/page/detection/statistics';
+import { getQuantile } from '../../../src/lib/page/detection/statistics';
+import { measureGapWidths } from '../imaging/measureGapWidths';
+import type { GrayImage } from '../types';
 import {
   BLANK,
   decodeBestPath,
@@ -7,8 +9,6 @@ import {
   MIN_SYMBOL_PROBABILITY,
   SEPARATOR,
 } from './frames';
-import { measureGapWidths } from './measureGapWidths';
-import type { GrayImage } from './types';
 
 /** The frames of two adjacent characters, and the widest ink-free run of columns between them. */
 interface CharacterPair {
