@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { openPageStore } from '../../../src/lib/store/pages';
 import { readRecords } from './storage';
 
-/** Opens the browser's page image store. Callbacks are anonymous so that benchmarks can run them. */
+/** Opens the browser's page image store. */
 function openDatabase(page: Page) {
   return page.evaluateHandle(
     () =>
@@ -23,7 +23,7 @@ export async function listPageFiles(page: Page) {
   });
 }
 
-export async function readPageFile(page: Page, fileName: string) {
+async function readPageFile(page: Page, fileName: string) {
   const binaryText = await (
     await openDatabase(page)
   ).evaluate(async (database, key) => {

@@ -26,36 +26,39 @@ declare global {
 
 /** Runs in the page. Like Chromium's, it queues utterances and reports `cancel` as an error. */
 function replaceSpeechSynthesis({ voices, utteranceDurationMs }: Required<SpeechRecorderOptions>) {
-  const queue = [];
-  let timer;
+  const queue: SpeechSynthesisUtterance[] = [];
+  let timer: ReturnType<typeof setTimeout>;
+
+  function emitEvent(
+    utterance: SpeechSynthesisUtterance | undefined,
+    type: 'start' | 'end' | 'error',
+  ) {
+    const event = new Event(type) as SpeechSynthesisErrorEvent;
+    utterance?.dispatchEvent(event);
+    utterance?.[`on${type}`]?.(event);
+  }
 
   function playNextUtterance() {
     timer = setTimeout(() => {
       timer = setTimeout(() => {
         const utterance = queue.shift();
         if (queue.length > 0) playNextUtterance();
-        utterance.emitEvent('end');
+        emitEvent(utterance, 'end');
       }, utteranceDurationMs);
-      queue[0].emitEvent('start');
+      emitEvent(queue[0], 'start');
     });
   }
 
-  window.SpeechSynthesisUtterance = class extends EventTarget {
-    emitEvent(type) {
-      const event = new Event(type);
-      this.dispatchEvent(event);
-      this[`on${type}`]?.(event);
-    }
-  };
+  Object.assign(window, { SpeechSynthesisUtterance: class extends EventTarget {} });
   Object.defineProperty(window, 'speechSynthesis', {
     value: {
       getVoices: () => voices.map((voice) => ({ ...voice, voiceURI: voice.name })),
-      speak(utterance) {
+      speak(utterance: SpeechSynthesisUtterance) {
         if (queue.push(utterance) === 1) playNextUtterance();
       },
       cancel() {
         clearTimeout(timer);
-        queue.splice(0)[0]?.emitEvent('error');
+        emitEvent(queue.splice(0)[0], 'error');
       },
     },
   });
@@ -65,7 +68,11 @@ function replaceSpeechSynthesis({ voices, utteranceDurationMs }: Required<Speech
 function recordAudioCalls() {
   window.audioRecords = [];
 
-  function addRecord(fields: Omit<AudioRecord, 'startTime'>, target: EventTarget, endEvents) {
+  function addRecord(
+    fields: Omit<AudioRecord, 'startTime'>,
+    target: EventTarget,
+    endEvents: string[],
+  ) {
     const record: AudioRecord = { ...fields, startTime: performance.now() };
     window.audioRecords.push(record);
     for (const type of endEvents) {
@@ -82,7 +89,7 @@ function recordAudioCalls() {
 
   const { play } = HTMLMediaElement.prototype;
   HTMLAudioElement.prototype.play = function () {
-    const [, name] = decodeURIComponent(this.src).match(/sounds\/(\w+)\./);
+    const [, name] = decodeURIComponent(this.src).match(/sounds\/(\w+)\./)!;
     // The app silences an interrupted clip by muting it.
     addRecord({ label: `clip:${name.toUpperCase()}` }, this, ['pause', 'volumechange', 'error']);
     return play.call(this);

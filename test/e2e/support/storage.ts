@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { createTestDatabase, type TestDatabase } from '../../support/createTestDatabase';
 
 /** MMKV's browser implementation stores each key in localStorage under this prefix. */
-export const STORAGE_PREFIX = 'wordsill\\';
+const STORAGE_PREFIX = 'wordsill\\';
 
 /** Opens a document that shares the app's storage without running the app. */
-export async function openBlankPage(page: Page) {
+async function openBlankPage(page: Page) {
   await page.route('/blank.html', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank.html');
   await page.unroute('/blank.html');
