@@ -1,13 +1,25 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette } from '../design/colors';
 import { usePalette } from '../hooks/usePalette';
-import { DEFAULT_MAX_TEXT_SCALE, type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
+import { type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
+import { breakLigatures } from '../lib/word-layout/ligatures';
 
 export interface AppTextProps extends TextProps, TextStyleOptions {
   color?: keyof Palette;
   isCentered?: boolean;
+}
+
+/**
+ * Andika joins "fi" into one glyph, which hides a letter from the child. Only a browser honors the
+ * font variant that prevents it.
+ */
+function separateLetters(children: ReactNode): ReactNode {
+  if (Platform.OS === 'web') return children;
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? breakLigatures(child) : child,
+  );
 }
 
 export function AppText({
@@ -15,23 +27,33 @@ export function AppText({
   size,
   isBold,
   audience,
-  maxScale = DEFAULT_MAX_TEXT_SCALE,
+  maxScale,
   color = 'text',
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
   const textStyle = useTextStyle({ variant, size, isBold, audience, maxScale });
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
-      style={[textStyle, { color: palette[color] }, isCentered && styles.centered, style]}
+      allowFontScaling={false}
+      style={[
+        styles.text,
+        textStyle,
+        { color: palette[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
       {...textProps}
-    />
+    >
+      {separateLetters(children)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  text: Platform.select({ web: { fontVariant: ['no-common-ligatures'] }, default: {} }),
   centered: { textAlign: 'center' },
 });

@@ -2,8 +2,9 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { controlSizes, cornerRadii, spacing } from '../design/dimensions';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/usePalette';
-import { DEFAULT_MAX_TEXT_SCALE, useTextStyle } from '../hooks/useTextStyle';
+import { useTextStyle } from '../hooks/useTextStyle';
 import { AppText } from './AppText';
 
 interface TextFieldRowProps extends TextInputProps {
@@ -23,6 +24,7 @@ export function TextFieldRow({
   const palette = usePalette();
   // A line height misaligns single-line input text on iOS.
   const textStyle = { ...useTextStyle(), lineHeight: undefined, color: palette.text };
+  useAnnouncement(errorMessage);
   return (
     <View>
       <View style={[styles.row, isStacked && styles.stackedRow]}>
@@ -30,7 +32,7 @@ export function TextFieldRow({
         <TextInput
           aria-label={label}
           aria-invalid={errorMessage !== undefined}
-          maxFontSizeMultiplier={DEFAULT_MAX_TEXT_SCALE}
+          allowFontScaling={false}
           placeholderTextColor={palette.secondaryText}
           style={[styles.input, isStacked && styles.stackedInput, textStyle]}
           {...inputProps}

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
 
 import {
   type Audience,
@@ -27,23 +27,26 @@ export interface TextStyleOptions {
   maxScale?: number;
 }
 
-/** A browser applies its text size setting to `rem` lengths only; a phone applies it to points. */
-function toScalableLength(points: number, maxScale: number): number {
-  if (Platform.OS !== 'web') return points;
+/** A browser reports no `fontScale`, and applies its text size setting to `rem` lengths only. */
+function scaleLength(points: number, fontScale: number, maxScale: number): number {
+  if (Platform.OS !== 'web') return points * Math.min(fontScale, maxScale);
   const cssLength = `min(${points / BROWSER_DEFAULT_FONT_SIZE}rem, ${points * maxScale}px)`;
   return cssLength as unknown as number;
 }
 
+/**
+ * The result includes the user's text size setting, so use it with `allowFontScaling={false}`.
+ * Android's own scaling would not apply `maxFontSizeMultiplier` to the line height.
+ */
 export function useTextStyle(options: TextStyleOptions = {}): TextStyle {
+  const { fontScale } = useWindowDimensions();
   const contextAudience = useContext(AudienceContext);
   const { variant = 'body', audience = contextAudience, isBold } = options;
   const fontStyle = fontStyles[audience][variant];
   const { size = fontStyle.size, maxScale = DEFAULT_MAX_TEXT_SCALE } = options;
   return {
     fontFamily: fontFamiliesByWeight[audience][isBold ? 'bold' : fontStyle.weight],
-    fontSize: toScalableLength(size, maxScale),
-    lineHeight: toScalableLength(Math.round(size * LINE_HEIGHT_RATIO), maxScale),
-    // Andika joins "fi" into one glyph, which hides a letter from the child.
-    fontVariant: ['no-common-ligatures'],
+    fontSize: scaleLength(size, fontScale, maxScale),
+    lineHeight: scaleLength(Math.round(size * LINE_HEIGHT_RATIO), fontScale, maxScale),
   };
 }

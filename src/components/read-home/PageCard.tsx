@@ -39,7 +39,7 @@ export function PageCard({ page, dateText, hasChevron }: PageCardProps): ReactNo
     >
       <View style={[styles.thumbnail, surfaceStyle]}>
         {thumbnail.status === 'ready' && (
-          <Image alt="" source={{ uri: thumbnail.uri }} style={StyleSheet.absoluteFill} />
+          <Image source={{ uri: thumbnail.uri }} style={StyleSheet.absoluteFill} />
         )}
         {isMissing && <Icon name="alert-circle" color="secondaryText" />}
       </View>
