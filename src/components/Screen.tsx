@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../design/dimensions';
@@ -47,13 +54,15 @@ export function Screen({
       {layout === 'fill' ? (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       ) : (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
-        >
-          {children}
-        </ScrollView>
+        // An edge-to-edge Android window is not resized for the keyboard.
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        </KeyboardAvoidingView>
       )}
       {footer && (
         <View style={[styles.footer, columnStyle, { paddingBottom: edgePadding }]}>{footer}</View>

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { borderWidths, spacing } from '../../design/dimensions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGateAnswer } from '../../hooks/useGateAnswer';
 import { usePalette } from '../../hooks/usePalette';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -11,6 +12,7 @@ import { ScreenHeader } from '../ScreenHeader';
 import { GateKeypad } from './GateKeypad';
 
 const COMPACT_SUM_SIZE = 38;
+const REJECTION_MESSAGE = 'That was not right. Try this one.';
 
 export function GateScreen(): ReactNode {
   const palette = usePalette();
@@ -18,6 +20,10 @@ export function GateScreen(): ReactNode {
   const { question, answer, wasRejected, ...keypadHandlers } = useGateAnswer();
   const isSideBySide = isShort && isLandscape;
   const sumSize = isNarrow || isSideBySide ? COMPACT_SUM_SIZE : undefined;
+  const sumText = `${question.leftAddend} + ${question.rightAddend} =`;
+  useAnnouncement(wasRejected ? `${REJECTION_MESSAGE} ${sumText}` : undefined);
+  // A form that the gate hides would leave the system keyboard open over the keypad.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Screen
       header={<ScreenHeader exitButton="close" />}
@@ -28,11 +34,11 @@ export function GateScreen(): ReactNode {
           For grown-ups
         </AppText>
         <AppText aria-live="polite" color={wasRejected ? 'error' : 'secondaryText'} isCentered>
-          {wasRejected ? 'That was not right. Try this one.' : 'Enter the answer to continue.'}
+          {wasRejected ? REJECTION_MESSAGE : 'Enter the answer to continue.'}
         </AppText>
         <View aria-live="polite" style={styles.sum}>
           <AppText testID="gate-question" variant="display" size={sumSize} maxScale={1}>
-            {`${question.leftAddend} + ${question.rightAddend} =`}
+            {sumText}
           </AppText>
           <AppText variant="display" size={sumSize} maxScale={1} isBold style={styles.answer}>
             {answer}
