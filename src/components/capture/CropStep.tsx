@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { usePageImport } from '../../hooks/capture/usePageImport';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   FULL_CROP,
   QUARTER_TURN_COUNT,
@@ -25,6 +27,9 @@ export function CropStep({ photo, onRetake }: CropStepProps): ReactNode {
   const crop = useSharedValue(FULL_CROP);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const { isImporting, runImport } = usePageImport('replace');
+  // In the landscape column, a phone would grow the buttons to the height of the screen.
+  const buttonStyle = !useWindowLayout().isLandscape && styles.button;
+  useHardwareBack(onRetake, !isImporting);
 
   function rotatePhoto(): void {
     crop.set(rotateCrop(crop.get()));
@@ -43,10 +48,10 @@ export function CropStep({ photo, onRetake }: CropStepProps): ReactNode {
         icon="camera"
         variant="secondary"
         onPress={onRetake}
-        style={styles.button}
+        style={buttonStyle}
       />
       <IconButton label="Rotate" icon="rotate-cw" onPress={rotatePhoto} style={styles.rotate} />
-      <Button label="Use it" icon="check" onPress={importPhoto} style={styles.button} />
+      <Button label="Use it" icon="check" onPress={importPhoto} style={buttonStyle} />
     </>
   );
   return (

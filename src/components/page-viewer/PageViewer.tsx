@@ -7,6 +7,7 @@ import { usePageTouchHandlers } from '../../hooks/page-viewer/usePageTouchHandle
 import { usePageViewer } from '../../hooks/page-viewer/usePageViewer';
 import { useViewerDimensions } from '../../hooks/page-viewer/useViewerDimensions';
 import { useViewerKeys } from '../../hooks/page-viewer/useViewerKeys';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { usePalette } from '../../hooks/usePalette';
 import { editWord } from '../../lib/page/wordSelection';
 import { WordKeyboard } from '../keyboard/WordKeyboard';
@@ -28,6 +29,7 @@ export function PageViewer({ page }: { page: OpenPage }): ReactNode {
   const { isAwaitingSecondTap, ...touchHandlers } = usePageTouchHandlers(viewer);
   const { selection, setSelection, confirmWord } = viewer.wordWindow;
   useViewerKeys(viewer);
+  useHardwareBack(() => setSelection(null), selection !== null);
 
   const controls = <ViewerControls viewer={viewer} />;
   return (
