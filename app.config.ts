@@ -1,6 +1,10 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const LOCAL_PLUGINS = ['./plugins/withOptionalCamera.ts', './plugins/withPageBackupExclusion.ts'];
+const LOCAL_PLUGINS = [
+  './plugins/withOptionalCamera.ts',
+  './plugins/withPageBackupExclusion.ts',
+  './plugins/withRetainedActivity.ts',
+];
 
 /** EAS names its profile at the start; Xcode and Gradle run `export:embed` to bundle a release. */
 function isPhoneReleaseBuild(): boolean {

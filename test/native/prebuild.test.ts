@@ -86,6 +86,16 @@ describe('Android', () => {
     ]);
   });
 
+  test('keeps its activity when the text size changes or a keyboard is connected', () => {
+    const activity = appManifest.application[0].activity.find(
+      (element) => getName(element) === '.MainActivity',
+    );
+
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'fontScale', 'keyboard', 'navigation']),
+    );
+  });
+
   test('excludes page images from cloud backup and device transfer', async () => {
     const rule = { exclude: [{ $: { domain: 'file', path: pageDirectoryName } }] };
 
