@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
+  /** Keeps the control as narrow as its labels. On a phone, segments that grow would fill the row. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -25,6 +27,7 @@ export function SegmentedControl<Value>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const palette = usePalette();
@@ -38,7 +41,11 @@ export function SegmentedControl<Value>({
           label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && selectedStyle]}
+          style={[
+            styles.segment,
+            { flexGrow: isCompact ? 0 : 1 },
+            option.value === value && selectedStyle,
+          ]}
         >
           <AppText variant="detail" isBold={option.value === value}>
             {option.label}
@@ -58,7 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadii.key + SEGMENT_INSET,
   },
   segment: {
-    flexGrow: 1,
     minHeight: controlSizes.minTarget,
     alignItems: 'center',
     justifyContent: 'center',

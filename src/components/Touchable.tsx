@@ -59,7 +59,11 @@ export function Touchable({
   const platformProps =
     Platform.OS === 'web'
       ? { 'aria-pressed': isActive, onKeyDown: handleKeyDown, delayPressIn: 0 }
-      : { accessibilityState: { selected: isActive } };
+      : {
+          accessibilityState: { selected: isActive },
+          // Android otherwise fades the label and the fill separately, which halves their contrast.
+          needsOffscreenAlphaCompositing: true,
+        };
 
   return (
     <AnimatedPressable

@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
   },
   tools: { flex: 1, flexDirection: 'row' },
   // Widths are fixed shares, or a label that turns bold would move its neighbors.
-  windowButton: { flex: 39 },
-  trackerButton: { flex: 37 },
-  pointerButton: { flex: 24, minWidth: 74 },
+  // None has a minimum width, which a phone would add to its share.
+  windowButton: { flex: 38 },
+  trackerButton: { flex: 36 },
+  pointerButton: { flex: 26 },
 });

@@ -37,6 +37,7 @@ export function PhonicsFields({ form }: { form: ProfileForm }): ReactNode {
         <ListRow title="Keyboard">
           <SegmentedControl
             label="Keyboard"
+            isCompact
             options={Object.values(keyboardLayoutOptions)}
             value={fields.keyboardLayout}
             onChange={(keyboardLayout) => changeFields({ keyboardLayout })}

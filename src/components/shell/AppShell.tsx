@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useOrphanFileRemoval } from '../../hooks/capture/useOrphanFileRemoval';
 import { useGateLock } from '../../hooks/useGateLock';
+import { usePalette } from '../../hooks/usePalette';
 import { AudienceContext } from '../../hooks/useTextStyle';
 import { isAdultPath } from '../../lib/gate/adultPaths';
 import { dialogStore } from '../../lib/store/dialog';
@@ -32,7 +33,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   }
 
   return (
-    <View role="main" style={styles.shell} onStartShouldSetResponderCapture={recordTouch}>
+    <View
+      role="main"
+      style={[styles.shell, { backgroundColor: usePalette().background }]}
+      onStartShouldSetResponderCapture={recordTouch}
+    >
       <StatusBar style="auto" />
       {children}
       <AudienceContext value={isAdultPath(pathname) ? 'adult' : 'child'}>

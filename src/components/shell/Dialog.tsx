@@ -30,7 +30,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => onClose(false)}
     >
       <View style={[styles.backdrop, { backgroundColor: palette.scrim }]}>

@@ -34,5 +34,11 @@ export function DoubleTapGuard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  guard: { position: 'absolute', width: GUARD_SIZE, height: GUARD_SIZE },
+  guard: {
+    position: 'absolute',
+    width: GUARD_SIZE,
+    height: GUARD_SIZE,
+    // On Android, a gesture handler receives touches through a fully transparent view.
+    backgroundColor: '#00000001',
+  },
 });

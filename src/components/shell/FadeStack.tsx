@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { durations } from '../../design/motion';
-import { usePalette } from '../../hooks/usePalette';
 
 export function FadeStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactNode {
   return (
@@ -14,7 +13,6 @@ export function FadeStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayou
         animationDuration: durations.fade,
         // A child drags across the whole screen; on iOS that must not go back.
         gestureEnabled: false,
-        contentStyle: { backgroundColor: usePalette().background },
       }}
     />
   );

@@ -43,7 +43,9 @@ export function WordHighlight({ layout, highlight, color }: WordHighlightProps):
 
   return boxes.map((box) => {
     const { left, top, width, height } = box;
-    const viewBox = `${left} ${top} ${width} ${height}`;
+    // A phone truncates a fractional SVG size, which would shrink this copy of the letters.
+    const svgSize = { width: Math.ceil(width), height: Math.ceil(height) };
+    const viewBox = `${left} ${top} ${svgSize.width} ${svgSize.height}`;
     const borderRadius = Math.min(CORNER_RADIUS * layout.fontSize, width / 2);
     return (
       <Animated.View
@@ -55,7 +57,7 @@ export function WordHighlight({ layout, highlight, color }: WordHighlightProps):
           sweepDurationMs !== undefined && getSweepStyle(box, boxes, sweepDurationMs),
         ]}
       >
-        <Svg width={width} height={height} viewBox={viewBox}>
+        <Svg {...svgSize} viewBox={viewBox}>
           <Rect x={left} y={top} width={width} height={height} rx={borderRadius} fill={color} />
           <WordLetters layout={layout} cells={box.cells} getColor={() => cardText} />
         </Svg>
