@@ -33,7 +33,7 @@ const MIN_SHORT_WORD_POSTERIOR = 0.45;
 /** The posterior understates the measured accuracy; this power of it is closer and still safe. */
 const CALIBRATION_EXPONENT = 0.7;
 /** A short word that may be a lone "I" between slices of its neighbors, as "did" from "d I d". */
-const POSSIBLE_STROKE_WORD = /^.?[il1].{0,2}$/i;
+const POSSIBLE_STROKE_WORD = /^.?[il1].?$/i;
 const STROKE_WORD_CONFIDENCE = 0.85;
 const MIN_CROP_SIDE = 6;
 const NO_WORD: RecognitionResult = { text: '', confidence: 0 };
