@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
+import { MAX_CROP_SIDE } from '../../src/lib/api/schemas';
 import { HttpError } from '../http/errors';
 import type { GrayImage } from './types';
 
-const MAX_CROP_SIDE = 1024;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const WORKING_WIDTH = 512;
 const WORKING_HEIGHT = 256;
