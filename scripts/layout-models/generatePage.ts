@@ -1,4 +1,4 @@
-import { getCenter } from '../../src/lib/page/detection/boxes';
+import { getCenter } from '../../src/lib/page/boxes';
 import { WORKING_JPEG_QUALITY } from '../../src/lib/page/detection/detectPageLayout';
 import type { Box } from '../../src/lib/page/types';
 import { type LabeledWord, openImage, transformLabels } from '../page-renderer/labeledPage';

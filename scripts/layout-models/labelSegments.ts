@@ -1,11 +1,11 @@
-import { getBottom, getRight } from '../../src/lib/page/detection/boxes';
+import { getBottom, getRight } from '../../src/lib/page/boxes';
 import { Polarity } from '../../src/lib/page/detection/ink/inkLayer';
 import { decodeLuminance } from '../../src/lib/page/detection/jpeg/decodeLuminance';
 import { findSegments } from '../../src/lib/page/detection/lines/findSegments';
 import type { Glyph } from '../../src/lib/page/detection/lines/glyphs';
 import type { Segment } from '../../src/lib/page/detection/lines/segment';
 import { createScheduler } from '../../src/lib/page/detection/scheduler';
-import { getQuantile, getSum } from '../../src/lib/page/detection/statistics';
+import { getQuantile, getSum } from '../../src/lib/page/statistics';
 import type { Box, Size } from '../../src/lib/page/types';
 import { getBounds, type LabeledWord } from '../page-renderer/labeledPage';
 import type { TrainingPage } from './generatePage';

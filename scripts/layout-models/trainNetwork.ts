@@ -1,5 +1,5 @@
 import { type Network, toProbability } from '../../src/lib/page/detection/models/network';
-import { getMean, getSum } from '../../src/lib/page/detection/statistics';
+import { getMean, getSum } from '../../src/lib/page/statistics';
 import { createRandom } from './random';
 
 export interface Sample {

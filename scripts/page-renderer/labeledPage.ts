@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { getPointBounds } from '../../src/lib/page/detection/boxes';
+import { getPointBounds } from '../../src/lib/page/boxes';
 import type { Box, Point, Size } from '../../src/lib/page/types';
 
 export const CHANNEL_COUNT = 3;

@@ -1,4 +1,4 @@
-import { getBottom, getCenterY, getRight } from '../../src/lib/page/detection/boxes';
+import { getBottom, getCenterY, getRight } from '../../src/lib/page/boxes';
 import { addOffset } from '../../src/lib/page/geometry';
 import { toScreenBox } from '../../src/lib/page/viewTransform';
 import { expectNoAxeViolations } from './support/accessibility';

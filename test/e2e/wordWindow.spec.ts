@@ -1,4 +1,4 @@
-import { getOverlapArea } from '../../src/lib/page/detection/boxes';
+import { getOverlapArea } from '../../src/lib/page/boxes';
 import { addOffset } from '../../src/lib/page/geometry';
 import { expectNoAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';

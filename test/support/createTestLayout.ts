@@ -1,4 +1,4 @@
-import { getCenterX, getUnion } from '../../src/lib/page/detection/boxes';
+import { getCenterX, getUnion } from '../../src/lib/page/boxes';
 import type { PageLayout, TextLine } from '../../src/lib/page/types';
 
 const TEXT_HEIGHT = 20;

@@ -1,4 +1,4 @@
-import { getSum } from '../../../src/lib/page/detection/statistics';
+import { getSum } from '../../../src/lib/page/statistics';
 import { applyConfusions } from './applyConfusions';
 import { addProbability, type Distribution, sortByProbability } from './distribution';
 import type { Lexicon } from './lexicon';

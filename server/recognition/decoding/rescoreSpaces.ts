@@ -1,4 +1,4 @@
-import { getQuantile } from '../../../src/lib/page/detection/statistics';
+import { getQuantile } from '../../../src/lib/page/statistics';
 import { measureGapWidths } from '../imaging/measureGapWidths';
 import type { GrayImage } from '../types';
 import {

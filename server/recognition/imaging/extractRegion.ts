@@ -1,4 +1,4 @@
-import { getQuantile } from '../../../src/lib/page/detection/statistics';
+import { getQuantile } from '../../../src/lib/page/statistics';
 import { clamp } from '../../../src/lib/page/geometry';
 import type { Size } from '../../../src/lib/page/types';
 import type { GrayImage, Region } from '../types';

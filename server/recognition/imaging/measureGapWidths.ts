@@ -1,4 +1,4 @@
-import { getSum } from '../../../src/lib/page/detection/statistics';
+import { getSum } from '../../../src/lib/page/statistics';
 import type { GrayImage } from '../types';
 
 /** The fraction of rows ignored at the top and the bottom, where other lines intrude. */

@@ -1,4 +1,4 @@
-import { getMean } from '../../../src/lib/page/detection/statistics';
+import { getMean } from '../../../src/lib/page/statistics';
 import type { Point, Size } from '../../../src/lib/page/types';
 import type { Region } from '../types';
 

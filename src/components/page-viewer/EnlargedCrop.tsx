@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { borderWidths, cornerRadii } from '../../design/dimensions';
 import type { OpenPage } from '../../hooks/page-viewer/useOpenPage';
 import { usePalette } from '../../hooks/usePalette';
-import { getCenter } from '../../lib/page/detection/boxes';
+import { getCenter } from '../../lib/page/boxes';
 import type { Box, PageLayout } from '../../lib/page/types';
 import { getLevelRegion } from '../../lib/page/wordFrames';
 import { getPageImageStyle, PageImage } from './PageImage';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layoutSizes, spacing } from '../../design/dimensions';
 import type { PageViewerState } from '../../hooks/page-viewer/usePageViewer';
 import { useGoBack } from '../../hooks/useGoBack';
-import { getCenter } from '../../lib/page/detection/boxes';
+import { getCenter } from '../../lib/page/boxes';
 import { getVisibleBox } from '../../lib/page/viewTransform';
 import { getDefaultFrame } from '../../lib/page/wordFrames';
 import { createPlacingSelection } from '../../lib/page/wordSelection';

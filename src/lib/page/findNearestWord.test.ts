@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getUnion } from './detection/boxes';
+import { getUnion } from './boxes';
 import { findNearestWord } from './findNearestWord';
 
 function createLayout(boxesByLine, slope = 0) {

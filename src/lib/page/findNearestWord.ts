@@ -1,4 +1,4 @@
-import { getCenter } from './detection/boxes';
+import { getCenter } from './boxes';
 import { getBoxDistance } from './geometry';
 import type { Box, PageLayout, Point, WordBox } from './types';
 

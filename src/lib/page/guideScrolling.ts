@@ -1,5 +1,5 @@
-import { getBottom, getCenter, getCenterX, getOverlapX } from './detection/boxes';
-import { getQuantile } from './detection/statistics';
+import { getBottom, getCenter, getCenterX, getOverlapX } from './boxes';
+import { getQuantile } from './statistics';
 import { clamp } from './geometry';
 import { findGuideLine, type LineGuide } from './lineGuide';
 import { getBlockLines, getLineBounds } from './textLines';

@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, getOverlapArea, getRight } from './detection/boxes';
+import { getCenterX, getCenterY, getOverlapArea, getRight } from './boxes';
 import { addOffset, clamp, getBoxDistance, getDistance } from './geometry';
 import type { LineEdge } from './overlayGeometry';
 import {

@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { createFakeRecognizer } from '../../../dev/fakeRecognizer';
 import { createTestLayout } from '../../../test/support/createTestLayout';
 import { createDictionary } from '../dictionary/createDictionary';
-import { getCenter } from './detection/boxes';
+import { getCenter } from './boxes';
 import { recognizeFramedWord } from './recognizeFramedWord';
 
 const layout = createTestLayout({ x: 100, y: 200, wordCounts: [3, 3] });

@@ -1,5 +1,5 @@
-import { getCenterX, getUnion } from './detection/boxes';
-import { getQuantile } from './detection/statistics';
+import { getCenterX, getUnion } from './boxes';
+import { getQuantile } from './statistics';
 import { getEdgeY, type LineEdge } from './overlayGeometry';
 import type { Box, PageLayout, TextLine } from './types';
 

@@ -1,4 +1,4 @@
-import { getBottom, getRight } from './detection/boxes';
+import { getBottom, getRight } from './boxes';
 import { addOffset } from './geometry';
 import type { Box } from './types';
 import { clampTransform, toScreenBox, type Viewport, type ViewTransform } from './viewTransform';

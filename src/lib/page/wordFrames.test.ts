@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createTestLayout } from '../../../test/support/createTestLayout';
-import { getCenter } from './detection/boxes';
+import { getCenter } from './boxes';
 import { findAdjacentFrame, findWordFrame, getLevelRegion } from './wordFrames';
 
 function getFrame(layout, lineIndex, wordIndex) {

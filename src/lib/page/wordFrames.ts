@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getCenter, getCenterX, getRight } from './detection/boxes';
-import { fitLine } from './detection/statistics';
+import { getCenter, getCenterX, getRight } from './boxes';
+import { fitLine } from './statistics';
 import { findNearestWord, type WordMatch } from './findNearestWord';
 import { constrainFrame } from './frameGeometry';
 import { clamp, padBox } from './geometry';

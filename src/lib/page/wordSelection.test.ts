@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createTestLayout } from '../../../test/support/createTestLayout';
-import { getCenter } from './detection/boxes';
+import { getCenter } from './boxes';
 import { applyRecognizedWord, applyTap, createPlacingSelection } from './wordSelection';
 
 const layout = createTestLayout({ x: 100, y: 200, wordCounts: [3] });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 
 import { getLayoutFileName } from '../../../src/lib/images/pageFileNames';
-import { getCenter } from '../../../src/lib/page/detection/boxes';
+import { getCenter } from '../../../src/lib/page/boxes';
 import type { Box, Size } from '../../../src/lib/page/types';
 import { toImagePoint, toScreenBox } from '../../../src/lib/page/viewTransform';
 import type { ProfileFields } from '../../../src/lib/store/profiles';

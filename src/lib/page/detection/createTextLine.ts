@@ -1,6 +1,6 @@
 import { clamp, padBox } from '../geometry';
 import type { Box, Point, Size, TextLine } from '../types';
-import { getBottom, getCenterX, getPointBounds, getRight, getUnion } from './boxes';
+import { getBottom, getCenterX, getPointBounds, getRight, getUnion } from '../boxes';
 import { type Glyph, toLayerPoint } from './lines/glyphs';
 import { getBaselineY, type Segment } from './lines/segment';
 

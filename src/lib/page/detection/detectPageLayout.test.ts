@@ -10,7 +10,7 @@ import { wrapText } from '../../../../scripts/page-renderer/typesetText';
 import { drawMorningScene } from '../../../../scripts/samples/illustrations';
 import { SAMPLE_PAGES } from '../../../../scripts/samples/samplePages';
 import { findNearestWord } from '../findNearestWord';
-import { getCenter, getCenterX, getOverlapArea } from './boxes';
+import { getCenter, getCenterX, getOverlapArea } from '../boxes';
 import { detectPageLayout, getWorkingSize } from './detectPageLayout';
 
 // The networks were not trained on these three font files.

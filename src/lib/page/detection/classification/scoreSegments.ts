@@ -1,11 +1,11 @@
 import { clamp } from '../../geometry';
-import { getCenter, getOverlapX } from '../boxes';
+import { getCenter, getOverlapX } from '../../boxes';
 import { getElevation, type Segment } from '../lines/segment';
 import letterNetwork from '../models/letter.generated.json';
 import { evaluateNetwork, type Network, toProbability } from '../models/network';
 import segmentNetwork from '../models/segment.generated.json';
 import type { Scheduler } from '../scheduler';
-import { getDeviation, getMean, getSimilarity } from '../statistics';
+import { getDeviation, getMean, getSimilarity } from '../../statistics';
 import { getLetterFeatures } from './letterFeatures';
 import { getRelativeContrast, getSegmentFeatures, sampleLetters } from './segmentFeatures';
 

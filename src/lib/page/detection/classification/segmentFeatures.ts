@@ -1,10 +1,10 @@
 import type { Box, Point, Size } from '../../types';
-import { getBottom, getCenterX, getRight } from '../boxes';
+import { getBottom, getCenterX, getRight } from '../../boxes';
 import { CELL_SIZE } from '../ink/imagePyramid';
 import { getLevel, Polarity } from '../ink/inkLayer';
 import { getSlices, type Glyph, toLayerPoint } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';
-import { getDeviation, getMean, getQuantile, getSum } from '../statistics';
+import { getDeviation, getMean, getQuantile, getSum } from '../../statistics';
 
 /** Features of a long segment are measured on this many of its letters. */
 const SAMPLE_SIZE = 16;

@@ -1,7 +1,7 @@
-import { getCenterX, getCenterY, getOverlapY, getRight } from '../boxes';
+import { getCenterX, getCenterY, getOverlapY, getRight } from '../../boxes';
 import { collectChains } from '../collectChains';
 import type { Scheduler } from '../scheduler';
-import { getSimilarity } from '../statistics';
+import { getSimilarity } from '../../statistics';
 import { getInkSimilarity, type Glyph, type SearchGlyphs } from './glyphs';
 
 /** In pixels of the glyph's layer. */

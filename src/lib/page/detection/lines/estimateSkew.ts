@@ -1,5 +1,5 @@
-import { getCenter } from '../boxes';
-import { fitLine, getMean, getSum } from '../statistics';
+import { getCenter } from '../../boxes';
+import { fitLine, getMean, getSum } from '../../statistics';
 import { getSlices, type Glyph } from './glyphs';
 
 const MIN_CHAIN_LENGTH = 3;

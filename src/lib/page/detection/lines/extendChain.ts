@@ -1,6 +1,6 @@
 import type { Box, Point } from '../../types';
-import { getCenterX, getCenterY, getRight } from '../boxes';
-import { type LinearFit, predictY } from '../statistics';
+import { getCenterX, getCenterY, getRight } from '../../boxes';
+import { type LinearFit, predictY } from '../../statistics';
 import {
   clipGlyph,
   type DeskewedLayer,

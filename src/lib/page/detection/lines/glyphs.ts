@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
 
 import type { Box, Point } from '../../types';
-import { getBottom, getRight } from '../boxes';
+import { getBottom, getRight } from '../../boxes';
 import { type Component, measureComponent } from '../ink/components';
 import type { InkLayer } from '../ink/inkLayer';
 import { createRun, groupRuns, type Run } from '../ink/runs';
-import { getSimilarity } from '../statistics';
+import { getSimilarity } from '../../statistics';
 
 /**
  * A layer with its transform to deskewed coordinates: pixels of the working image, rotated so that

@@ -1,5 +1,5 @@
 import type { Box } from '../../types';
-import { getBottom } from '../boxes';
+import { getBottom } from '../../boxes';
 import { clipGlyph, type DeskewedLayer, type Glyph } from './glyphs';
 
 const MIN_BARE_SLICE_COUNT = 3;

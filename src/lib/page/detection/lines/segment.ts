@@ -1,7 +1,7 @@
 import { clamp } from '../../geometry';
 import type { Box, Point } from '../../types';
-import { getBottom, getCenter, getCenterX, getUnion } from '../boxes';
-import { fitLine, getQuantile, type LinearFit, predictY } from '../statistics';
+import { getBottom, getCenter, getCenterX, getUnion } from '../../boxes';
+import { fitLine, getQuantile, type LinearFit, predictY } from '../../statistics';
 import { type DeskewedLayer, getSlices, type Glyph, type InkStyle } from './glyphs';
 
 /** A row of glyphs that may be a line of text or part of one, in deskewed coordinates. */

@@ -1,7 +1,7 @@
 import { padBox } from '../../geometry';
-import { getCenter } from '../boxes';
+import { getCenter } from '../../boxes';
 import type { Scheduler } from '../scheduler';
-import { getSum } from '../statistics';
+import { getSum } from '../../statistics';
 import { chainGlyphs } from './chainGlyphs';
 import { extendChain, MIN_MARK_CONTRAST_RATIO, type TraceContext } from './extendChain';
 import { type DeskewedLayer, getSlices, type Glyph, indexGlyphs } from './glyphs';

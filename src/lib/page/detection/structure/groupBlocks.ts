@@ -1,4 +1,4 @@
-import { getOverlapX } from '../boxes';
+import { getOverlapX } from '../../boxes';
 import { collectChains } from '../collectChains';
 import { getBaselineY, type Segment } from '../lines/segment';
 import type { Scheduler } from '../scheduler';

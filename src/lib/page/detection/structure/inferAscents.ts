@@ -1,5 +1,5 @@
 import type { Segment } from '../lines/segment';
-import { getSimilarity } from '../statistics';
+import { getSimilarity } from '../../statistics';
 
 const MIN_HEIGHT_SIMILARITY = 0.85;
 

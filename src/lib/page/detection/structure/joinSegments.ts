@@ -1,4 +1,4 @@
-import { getCenter, getOverlapY, getRight } from '../boxes';
+import { getCenter, getOverlapY, getRight } from '../../boxes';
 import type { ScoredSegment } from '../classification/scoreSegments';
 import { getInkSimilarity } from '../lines/glyphs';
 import {
@@ -9,7 +9,7 @@ import {
   type Segment,
 } from '../lines/segment';
 import type { Scheduler } from '../scheduler';
-import { getSimilarity, getSum } from '../statistics';
+import { getSimilarity, getSum } from '../../statistics';
 
 /** Above even odds, because real pictures are more varied than those of the training pages. */
 const MIN_TEXT_SCORE = 1.5;

@@ -1,5 +1,5 @@
 import type { Box, Size } from '../../types';
-import { getCenter, getCenterX, getCenterY, getOverlapX, getOverlapY, getUnion } from '../boxes';
+import { getCenter, getCenterX, getCenterY, getOverlapX, getOverlapY, getUnion } from '../../boxes';
 import { toLayerPoint } from '../lines/glyphs';
 import type { Segment } from '../lines/segment';
 import type { Scheduler } from '../scheduler';

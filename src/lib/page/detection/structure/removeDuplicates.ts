@@ -1,4 +1,4 @@
-import { getCenter, getOverlapArea, getRight } from '../boxes';
+import { getCenter, getOverlapArea, getRight } from '../../boxes';
 import type { ScoredSegment } from '../classification/scoreSegments';
 import { getSlices } from '../lines/glyphs';
 import { getElevation, type Segment } from '../lines/segment';

@@ -1,5 +1,5 @@
 import { clamp } from '../../geometry';
-import { getBottom, getCenterX, getRight } from '../boxes';
+import { getBottom, getCenterX, getRight } from '../../boxes';
 import { getLevel } from '../ink/inkLayer';
 import { type Glyph, toLayerPoint } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';

@@ -1,5 +1,5 @@
 import { clamp } from '../../geometry';
-import { getCenterX, getRight } from '../boxes';
+import { getCenterX, getRight } from '../../boxes';
 import type { Glyph } from '../lines/glyphs';
 import { getBaselineY, type Segment } from '../lines/segment';
 

@@ -1,5 +1,5 @@
 import type { Segment } from '../lines/segment';
-import { getQuantile, getSimilarity, getSum } from '../statistics';
+import { getQuantile, getSimilarity, getSum } from '../../statistics';
 import { type Gap, measureGaps } from './measureGaps';
 
 /** Typical gap widths, as multiples of the ascent. */

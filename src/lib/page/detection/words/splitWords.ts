@@ -1,4 +1,4 @@
-import { getOverlapX, getUnion } from '../boxes';
+import { getOverlapX, getUnion } from '../../boxes';
 import type { Glyph } from '../lines/glyphs';
 import type { Segment } from '../lines/segment';
 import { evaluateNetwork } from '../models/network';

@@ -1,4 +1,4 @@
-import type { Point } from '../types';
+import type { Point } from './types';
 
 /** A straight line through (`x`, `y`). */
 export interface LinearFit extends Point {

@@ -1,4 +1,4 @@
-import type { Box, Point } from '../types';
+import type { Box, Point } from './types';
 
 export function getRight(box: Box): number {
   return box.x + box.width;
