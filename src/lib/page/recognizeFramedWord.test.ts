@@ -40,6 +40,22 @@ test.each([
   },
 );
 
+test.each([
+  ['ing', 'morn-', 'morning', 2],
+  ['tion', 'sta-', 'station', 2],
+  ['zorblat', 'the', 'zorblat', 2],
+  ['zorblat', '', 'zorblat', 2],
+  ['Kopano', 'said-', 'Kopano', 1],
+  ['rain', 'the', 'rain', 1],
+])(
+  '"%s" at a line start, after "%s", gives "%s" in %i requests',
+  async (text, precedingText, expectedWord, requestCount) => {
+    const context = createContext(text, precedingText);
+    expect(await recognizeFrame(context, layout.lines[1].words[0].box)).toBe(expectedWord);
+    expect(context.recognizer.recognizeWord).toHaveBeenCalledTimes(requestCount);
+  },
+);
+
 test('a dash within a line joins nothing, and is dropped', async () => {
   const context = createContext('said-');
   expect(await recognizeFrame(context, firstWord)).toBe('said');

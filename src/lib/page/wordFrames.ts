@@ -113,3 +113,10 @@ export function findContinuationFrame(layout: PageLayout, frame: Box): Box | nul
   const isAtLineEnd = getRight(line.box) - getRight(frame) <= LINE_END_TOLERANCE * line.textHeight;
   return isAtLineEnd && nextLine ? getWordFrame(layout, nextLine, nextLine.words[0]) : null;
 }
+
+/** If `frame` holds the first word of a line, returns the frame of the previous line's last word. */
+export function findPrecedingFrame(layout: PageLayout, frame: Box): Box | null {
+  const match = findFramedWord(layout, frame);
+  const isAtLineStart = match?.wordIndex === 0 && match.lineIndex > 0;
+  return isAtLineStart ? findAdjacentFrame(layout, frame, { x: -1, y: 0 }) : null;
+}
