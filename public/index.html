@@ -19,7 +19,23 @@
       }
       body {
         overflow: hidden;
-        background: #fdfbf7;
+        --background: #fdfbf7;
+        --text: #1c1917;
+        background: var(--background);
+      }
+      /* Two colors, so that the ring shows on a control of any color. */
+      :focus-visible {
+        outline: 3px solid var(--text);
+        outline-offset: -1px;
+        box-shadow: inset 0 0 0 3px var(--background);
+      }
+      input:focus-visible {
+        outline-width: 2px;
+        box-shadow: none;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
       #root {
         display: flex;
@@ -42,7 +58,8 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #1a1714;
+          --background: #1a1714;
+          --text: #f5f1ea;
         }
       }
     </style>

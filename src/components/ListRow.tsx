@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { controlSizes, spacing } from '../design/dimensions';
@@ -37,6 +37,7 @@ export function ListRow({
   children,
   ...controlProps
 }: ListRowProps): ReactNode {
+  const id = useId();
   const content = (
     <>
       {leading}
@@ -44,13 +45,18 @@ export function ListRow({
         <View style={styles.labels}>
           <AppText style={styles.label}>{title}</AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color={subtitleColor} style={styles.label}>
+            <AppText
+              id={`${id}-subtitle`}
+              variant="caption"
+              color={subtitleColor}
+              style={styles.label}
+            >
               {subtitle}
             </AppText>
           )}
         </View>
         {detail !== undefined && (
-          <AppText variant="detail" color="secondaryText">
+          <AppText id={`${id}-detail`} variant="detail" color="secondaryText">
             {detail}
           </AppText>
         )}
@@ -62,7 +68,9 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      label={[title, subtitle, detail].filter(Boolean).join(', ')}
+      label={title}
+      accessibilityHint={[subtitle, detail].filter(Boolean).join(', ')}
+      aria-describedby={(subtitle ?? detail) && `${id}-subtitle ${id}-detail`}
       feedback="fade"
       onPress={onPress}
       style={styles.row}

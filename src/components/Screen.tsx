@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -12,7 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../design/dimensions';
 import { useColumnStyle } from '../hooks/useColumnStyle';
 import { usePalette } from '../hooks/usePalette';
+import { useScreenFocus } from '../hooks/useScreenFocus';
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import { ScrollColumn } from './ScrollColumn';
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -49,19 +50,16 @@ export function Screen({
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
   return (
-    <View style={[styles.fill, screenStyle]}>
+    <View style={[styles.fill, screenStyle]} {...useScreenFocus()}>
       {header && <View style={[columnStyle, { paddingVertical: edgePadding }]}>{header}</View>}
       {layout === 'fill' ? (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       ) : (
         // An edge-to-edge Android window is not resized for the keyboard.
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
-          >
+          <ScrollColumn contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}>
             {children}
-          </ScrollView>
+          </ScrollColumn>
         </KeyboardAvoidingView>
       )}
       {footer && (

@@ -86,7 +86,7 @@ test('the gate locks 10 minutes after the last touch', async ({ page }) => {
 test('locking the gate cancels an open deletion prompt', async ({ page }) => {
   await startWithReader(page);
   await openSettings(page);
-  await tapButton(page, /^Mia/);
+  await tapButton(page, 'Mia');
   await tapButton(page, 'Delete profile');
   await expect(page.getByRole('dialog')).toBeVisible();
   await setPageVisibility(page, 'hidden');

@@ -24,7 +24,8 @@ async function openQueue(page, words) {
   });
   await launchAsReader(page);
   await openSettings(page);
-  await tapButton(page, `Missing words, ${words.length}`);
+  await expect(getButton(page, 'Missing words')).toHaveAccessibleDescription(`${words.length}`);
+  await tapButton(page, 'Missing words');
   await expect(getButton(page, 'Send')).toBeVisible();
 }
 
@@ -41,7 +42,7 @@ test('Tell a grown-up adds an unknown word to the queue, and only Send mails it'
 
   await launchAsReader(page);
   await openSettings(page);
-  await tapButton(page, 'Missing words, 1');
+  await tapButton(page, 'Missing words');
   const row = page.getByRole('group', { name: 'zorblat' });
   await expect(row).toContainText('Mia');
   expect(getWordMails(backend, 'zorblat')).toHaveLength(0);

@@ -46,7 +46,7 @@ test('the editor saves every profile field and previews the tracker', async ({ p
   await startWithReader(page);
   await openSettings(page);
   await expectNoAxeViolations(page);
-  await tapButton(page, /^Mia/);
+  await tapButton(page, 'Mia');
   await expectNoAxeViolations(page);
 
   const getRadio = (group: string, name: string) =>
@@ -66,7 +66,7 @@ test('the editor saves every profile field and previews the tracker', async ({ p
   await expect(preview).toHaveCSS('height', '80px');
   await tapButton(page, 'Save');
 
-  await expect(getButton(page, '美亜, Analytic · ABC')).toBeVisible();
+  await expect(getButton(page, '美亜')).toHaveAccessibleDescription('Analytic · ABC');
   expect(openProfileStore((await readRecords(page)).database).getValue()).toMatchObject([
     {
       cardColor: '#B4EDB9',
@@ -95,7 +95,7 @@ for (const exit of ['Close', 'browser Back']) {
     const leaveEditor = () => (exit === 'Close' ? tapButton(page, 'Close') : page.goBack());
     await startWithReader(page);
     await openSettings(page);
-    await tapButton(page, /^Mia/);
+    await tapButton(page, 'Mia');
     await page.getByLabel('Name').fill('Maya');
 
     await leaveEditor();
@@ -104,7 +104,7 @@ for (const exit of ['Close', 'browser Back']) {
     await expect(page.getByLabel('Name')).toHaveValue('Maya');
     await leaveEditor();
     await tapDialogButton(page, 'Discard');
-    await expect(getButton(page, /^Mia, /)).toBeVisible();
+    await expect(getButton(page, 'Mia')).toBeVisible();
   });
 }
 
@@ -126,8 +126,8 @@ test('deleting another profile stays in Settings, and deleting the active one op
   });
   await launchAsReader(page);
   await openSettings(page);
-  for (const namePattern of [/^Omar/, /^Mia/]) {
-    await tapButton(page, namePattern);
+  for (const name of ['Omar', 'Mia']) {
+    await tapButton(page, name);
     await tapButton(page, 'Delete profile');
     await tapDialogButton(page, 'Delete');
   }

@@ -47,7 +47,7 @@ test('deleting a profile removes its pages and card words from every screen and 
   const { studentId } = await startWithTwoReaders(page);
   expect(await listPageFiles(page)).not.toEqual([]);
   await openSettings(page);
-  await tapButton(page, /^Mia/);
+  await tapButton(page, 'Mia');
   await tapButton(page, 'Delete profile');
   await tapDialogButton(page, 'Delete');
 

@@ -71,7 +71,8 @@ test('offline, a report stays queued, and it sends when back online', async ({
   await expect(getJobRow(page)).toContainText(/Sends when you are back online.*Queued/);
   await expectNoAxeViolations(page);
   await tapButton(page, 'Back');
-  await tapButton(page, 'Reports, 1 queued');
+  await expect(getButton(page, 'Reports')).toHaveAccessibleDescription('1 queued');
+  await tapButton(page, 'Reports');
   expect(backend.getMails('offline@school.test')).toHaveLength(0);
 
   await context.setOffline(false);
@@ -141,7 +142,7 @@ test('an invalid email, an empty period and an invalid range each say why nothin
   await expect(page.getByRole('alert')).toContainText('Enter one email address');
   await page.getByLabel('Teacher email').fill('form@school.test');
 
-  await tapButton(page, 'Reader, Mia');
+  await tapButton(page, 'Reader');
   await expectNoAxeViolations(page);
   await page.getByRole('radio', { name: 'Omar' }).tap();
   await expect(page.getByText('No hard words in this period')).toBeVisible();

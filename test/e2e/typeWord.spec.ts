@@ -18,7 +18,7 @@ test('the keyboard is QWERTY, and is in ABC order once Settings says so', async 
 
   await tapButton(page, 'Back');
   await openSettings(page);
-  await tapButton(page, /^Mia/);
+  await tapButton(page, 'Mia');
   await page.getByRole('radio', { name: 'ABC' }).tap();
   await tapButton(page, 'Save');
   await tapTab(page, 'Read');

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../design/dimensions';
@@ -18,6 +18,7 @@ interface ReaderFieldProps {
 
 export function ReaderField({ profiles, value, onChange }: ReaderFieldProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const nameId = useId();
 
   function selectReader(studentId: string): void {
     onChange(studentId);
@@ -27,13 +28,17 @@ export function ReaderField({ profiles, value, onChange }: ReaderFieldProps): Re
   return (
     <View>
       <Touchable
-        label={`Reader, ${value.name}`}
+        label="Reader"
+        accessibilityHint={value.name}
+        aria-describedby={nameId}
         aria-expanded={isExpanded}
         feedback="fade"
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <FieldRow label="Reader">
-          <AppText style={styles.name}>{value.name}</AppText>
+          <AppText id={nameId} style={styles.name}>
+            {value.name}
+          </AppText>
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size="sm" />
         </FieldRow>
       </Touchable>
