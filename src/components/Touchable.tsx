@@ -1,5 +1,6 @@
 import { type KeyboardEvent, type ReactNode, useState } from 'react';
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -10,6 +11,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { durations, PRESSED_SCALE } from '../design/motion';
 import { playPressHaptic } from '../lib/platform/haptics';
+import { setRecentPress } from '../lib/store/recentPress';
 
 const DISABLED_OPACITY = 0.35;
 const PRESSED_OPACITY = 0.6;
@@ -23,6 +25,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   isDisabled?: boolean;
   /** Set it, to either value, on a button that toggles. */
   isActive?: boolean;
+  /** Counts both taps of a double tap, which is otherwise one press. */
+  isRepeatable?: boolean;
   /** A full-width row fades, because scaling would pull it away from its neighbours. */
   feedback?: 'scale' | 'fade';
   style?: StyleProp<ViewStyle>;
@@ -35,6 +39,7 @@ export function Touchable({
   onPress,
   isDisabled = false,
   isActive,
+  isRepeatable = false,
   feedback = 'scale',
   role = 'button',
   style,
@@ -44,7 +49,10 @@ export function Touchable({
   const shouldScale = !useReducedMotion() && feedback === 'scale';
   const enabledOpacity = isPressed && !shouldScale ? PRESSED_OPACITY : 1;
 
-  function handlePress(): void {
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    const { pageX: x, pageY: y } = nativeEvent;
+    // A press from a keyboard or a screen reader has no position.
+    if (!isRepeatable && x > 0) setRecentPress({ x, y });
     playPressHaptic();
     onPress();
   }

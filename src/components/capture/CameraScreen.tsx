@@ -6,7 +6,6 @@ import { useCameraAccess } from '../../hooks/capture/useCameraAccess';
 import { ColorSchemeContext } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
 import type { CapturedPhoto } from '../../lib/images/types';
-import { DoubleTapGuard } from '../shell/DoubleTapGuard';
 import { CameraProblem } from './CameraProblem';
 import { CropStep } from './CropStep';
 import { Viewfinder } from './Viewfinder';
@@ -36,7 +35,6 @@ export function CameraScreen(): ReactNode {
           onMountError={reportUnavailable}
         />
       )}
-      <DoubleTapGuard key={photo ? 'crop' : 'viewfinder'} />
     </ColorSchemeContext>
   );
 }

@@ -50,7 +50,13 @@ export function CropStep({ photo, onRetake }: CropStepProps): ReactNode {
         onPress={onRetake}
         style={buttonStyle}
       />
-      <IconButton label="Rotate" icon="rotate-cw" onPress={rotatePhoto} style={styles.rotate} />
+      <IconButton
+        label="Rotate"
+        icon="rotate-cw"
+        isRepeatable
+        onPress={rotatePhoto}
+        style={styles.rotate}
+      />
       <Button label="Use it" icon="check" onPress={importPhoto} style={buttonStyle} />
     </>
   );

@@ -26,7 +26,12 @@ function GateKey({ label, icon, isPrimary, onPress }: GateKeyProps): ReactNode {
   const surfaceStyle = useSurfaceStyle(isPrimary ? palette.text : undefined);
   const height = useWindowLayout().isShort ? controlSizes.dragHandle : controlSizes.childButton;
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.key, surfaceStyle, { height }]}>
+    <Touchable
+      label={label}
+      isRepeatable={!isPrimary}
+      onPress={onPress}
+      style={[styles.key, surfaceStyle, { height }]}
+    >
       {icon ? (
         <Icon name={icon} color={isPrimary ? 'background' : 'text'} />
       ) : (

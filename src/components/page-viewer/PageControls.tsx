@@ -29,6 +29,7 @@ export function PageControls({
             label="Up"
             icon="arrow-up"
             variant="secondary"
+            isRepeatable
             isDisabled={!canStep(-1)}
             onPress={() => stepLine(-1)}
             style={styles.upButton}
@@ -37,6 +38,7 @@ export function PageControls({
             label="Next line"
             icon="arrow-down"
             variant={nextLineVariant}
+            isRepeatable
             isDisabled={!canStep(1)}
             onPress={() => stepLine(1)}
             style={styles.nextButton}

@@ -12,7 +12,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { editWord } from '../../lib/page/wordSelection';
 import { WordKeyboard } from '../keyboard/WordKeyboard';
 import { Screen } from '../Screen';
-import { DoubleTapGuard } from '../shell/DoubleTapGuard';
 import { PageCanvas } from './PageCanvas';
 import { ToolHint } from './ToolHint';
 import { ViewerControls } from './ViewerControls';
@@ -33,47 +32,35 @@ export function PageViewer({ page }: { page: OpenPage }): ReactNode {
 
   const controls = <ViewerControls viewer={viewer} />;
   return (
-    <>
-      <Screen layout="fill" contentStyle={styles.row}>
-        <View style={styles.fill}>
-          <ViewerToolbar viewer={viewer} />
-          <View
-            onLayout={dimensions.onPageAreaLayout}
-            style={[styles.fill, { marginBottom: bottomBarHeight }]}
-          >
-            <PageCanvas
-              viewer={viewer}
-              touchHandlers={touchHandlers}
-              onImageLoad={handleImageLoad}
-            />
-            <ToolHint viewer={viewer} />
-          </View>
-        </View>
-        {sidePanelWidth > 0 && (
-          <View style={{ width: sidePanelWidth, marginBottom: dockHeight }}>{controls}</View>
-        )}
+    <Screen layout="fill" contentStyle={styles.row}>
+      <View style={styles.fill}>
+        <ViewerToolbar viewer={viewer} />
         <View
-          onLayout={dimensions.onDockLayout}
-          style={[
-            styles.dock,
-            { backgroundColor: background },
-            isAwaitingSecondTap && styles.inert,
-          ]}
+          onLayout={dimensions.onPageAreaLayout}
+          style={[styles.fill, { marginBottom: bottomBarHeight }]}
         >
-          {sidePanelWidth === 0 && controls}
-          {selection?.isKeyboardOpen && (
-            <WordKeyboard
-              submitLabel="Confirm"
-              word={selection.word}
-              onChangeWord={(word) => setSelection(editWord(selection, word))}
-              onSubmit={confirmWord}
-            />
-          )}
+          <PageCanvas viewer={viewer} touchHandlers={touchHandlers} onImageLoad={handleImageLoad} />
+          <ToolHint viewer={viewer} />
         </View>
-      </Screen>
-      {/* A double tap on Close must not frame the word that was under the panel. */}
-      {selection === null && !isAwaitingSecondTap && <DoubleTapGuard />}
-    </>
+      </View>
+      {sidePanelWidth > 0 && (
+        <View style={{ width: sidePanelWidth, marginBottom: dockHeight }}>{controls}</View>
+      )}
+      <View
+        onLayout={dimensions.onDockLayout}
+        style={[styles.dock, { backgroundColor: background }, isAwaitingSecondTap && styles.inert]}
+      >
+        {sidePanelWidth === 0 && controls}
+        {selection?.isKeyboardOpen && (
+          <WordKeyboard
+            submitLabel="Confirm"
+            word={selection.word}
+            onChangeWord={(word) => setSelection(editWord(selection, word))}
+            onSubmit={confirmWord}
+          />
+        )}
+      </View>
+    </Screen>
   );
 }
 

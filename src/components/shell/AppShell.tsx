@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOrphanFileRemoval } from '../../hooks/capture/useOrphanFileRemoval';
@@ -9,8 +9,8 @@ import { useGateLock } from '../../hooks/useGateLock';
 import { usePalette } from '../../hooks/usePalette';
 import { AudienceContext } from '../../hooks/useTextStyle';
 import { isAdultPath } from '../../lib/gate/adultPaths';
+import { startClickRecovery } from '../../lib/platform/clickRecovery';
 import { dialogStore } from '../../lib/store/dialog';
-import { lastTouchStore } from '../../lib/store/lastTouch';
 import { DialogHost } from './DialogHost';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
@@ -21,13 +21,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const isDialogOpen = useStore(dialogStore, (state) => state.request !== null);
   const restartGateTimeout = useGateLock();
   useOrphanFileRemoval();
+  useEffect(() => startClickRecovery(), []);
 
-  function recordTouch({ nativeEvent }: GestureResponderEvent): false {
-    lastTouchStore.setState({
-      x: nativeEvent.pageX,
-      y: nativeEvent.pageY,
-      time: performance.now(),
-    });
+  function recordTouch(): false {
     restartGateTimeout();
     return false;
   }
@@ -39,16 +35,19 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       onStartShouldSetResponderCapture={recordTouch}
     >
       <StatusBar style="auto" />
-      {children}
+      <View aria-hidden={isDialogOpen} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
       <AudienceContext value={isAdultPath(pathname) ? 'adult' : 'child'}>
         <ToastHost />
         <DialogHost />
       </AudienceContext>
-      {!isDialogOpen && <DoubleTapGuard key={pathname} />}
+      <DoubleTapGuard />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   shell: { flex: 1, overflow: 'hidden' },
+  screens: { flex: 1 },
 });

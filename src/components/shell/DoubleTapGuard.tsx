@@ -1,34 +1,31 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { controlSizes } from '../../design/dimensions';
 import { durations } from '../../design/motion';
-import { lastTouchStore } from '../../lib/store/lastTouch';
+import { recentPressStore, setRecentPress } from '../../lib/store/recentPress';
 
 const GUARD_SIZE = controlSizes.dragHandle;
 
 /**
- * Covers the point of the last touch until the double-tap interval has passed. Mounted with a new
- * screen or dialog, it keeps a second tap from pressing whatever has appeared under the finger.
+ * Covers the point of the latest press until the double-tap interval has passed, so that a second
+ * tap neither undoes the first nor presses whatever has appeared under the finger.
  */
 export function DoubleTapGuard(): ReactNode {
-  const [touch, setTouch] = useState(() => {
-    const lastTouch = lastTouchStore.getState();
-    return performance.now() - lastTouch.time < durations.doubleTap ? lastTouch : null;
-  });
+  const point = useStore(recentPressStore, (state) => state.point);
 
   useEffect(() => {
-    if (!touch) return;
-    const remainingTime = touch.time + durations.doubleTap - performance.now();
-    const timeoutId = setTimeout(() => setTouch(null), remainingTime);
+    if (!point) return;
+    const timeoutId = setTimeout(() => setRecentPress(null), durations.doubleTap);
     return () => clearTimeout(timeoutId);
-  }, [touch]);
+  }, [point]);
 
-  if (!touch) return null;
+  if (!point) return null;
   return (
     <View
       collapsable={false}
-      style={[styles.guard, { left: touch.x - GUARD_SIZE / 2, top: touch.y - GUARD_SIZE / 2 }]}
+      style={[styles.guard, { left: point.x - GUARD_SIZE / 2, top: point.y - GUARD_SIZE / 2 }]}
     />
   );
 }

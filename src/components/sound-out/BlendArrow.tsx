@@ -21,7 +21,7 @@ export function BlendArrow(props: BlendSlideOptions): ReactNode {
   const { width, lineWidths } = props.layout;
   const trackWidth = Math.max(...lineWidths);
   const left = (width - trackWidth) / 2;
-  const { progress, gesture } = useBlendSlide(props, trackWidth);
+  const { progress, gesture, attachGuard } = useBlendSlide(props, trackWidth);
   const fillStyle = useAnimatedStyle(() => ({ width: progress.get() * trackWidth }));
   const knobStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: progress.get() * trackWidth - KNOB_SIZE / 2 }],
@@ -32,7 +32,7 @@ export function BlendArrow(props: BlendSlideOptions): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="blend-arrow" aria-hidden style={styles.arrow}>
+      <View ref={attachGuard} testID="blend-arrow" aria-hidden style={styles.arrow}>
         <Svg width={width} height={BLEND_ARROW_HEIGHT}>
           <Path
             d={shaft + head}

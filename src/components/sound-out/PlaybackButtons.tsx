@@ -23,6 +23,7 @@ export function PlaybackButtons({ soundOut }: { soundOut: SoundOut }): ReactNode
       <ToolButton
         label="Next step"
         icon="skip-forward"
+        isRepeatable
         onPress={soundOut.playNextStep}
         style={style}
       />

@@ -44,6 +44,7 @@ export function PracticeTile({ tile, size, fontSize, practice }: PracticeTilePro
     <View>
       <Touchable
         label={text}
+        isRepeatable
         onPress={() => practice.tapPart(partIndex)}
         style={[styles.tile, styles.button, size, colors]}
       >

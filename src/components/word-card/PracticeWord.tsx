@@ -9,7 +9,6 @@ import { layOutEntry } from '../../lib/word-layout/layOutWord';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ScreenHeader } from '../ScreenHeader';
-import { DoubleTapGuard } from '../shell/DoubleTapGuard';
 import { VoiceNotice } from '../sound-out/VoiceNotice';
 import { WordFigure } from '../sound-out/WordFigure';
 import { WordScreen } from '../sound-out/WordScreen';
@@ -55,18 +54,14 @@ export function PracticeWord({ cardWord, entry, nextButton }: PracticeWordProps)
   );
 
   return (
-    <>
-      <WordScreen header={<ScreenHeader title="Practise" exitButton="close" />} controls={controls}>
-        <VoiceNotice player={player} />
-        {entry.examplePhrase !== undefined && (
-          <AppText maxScale={MAX_PHRASE_SCALE} isCentered>
-            “{entry.examplePhrase}”
-          </AppText>
-        )}
-        <WordStage caption={practice.hint} renderWord={renderWord} />
-      </WordScreen>
-      {/* Reveal and Mark as known each put another action under the finger. */}
-      <DoubleTapGuard key={`${isRevealed}-${cardWord.status}`} />
-    </>
+    <WordScreen header={<ScreenHeader title="Practise" exitButton="close" />} controls={controls}>
+      <VoiceNotice player={player} />
+      {entry.examplePhrase !== undefined && (
+        <AppText maxScale={MAX_PHRASE_SCALE} isCentered>
+          “{entry.examplePhrase}”
+        </AppText>
+      )}
+      <WordStage caption={practice.hint} renderWord={renderWord} />
+    </WordScreen>
   );
 }

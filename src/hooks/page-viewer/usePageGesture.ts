@@ -7,6 +7,7 @@ import {
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getDistance } from '../../lib/page/geometry';
 import { followTouches, measureTouchGroup, type TouchGroup } from '../../lib/page/touchGroup';
 import type { Point } from '../../lib/page/types';
 import type { Viewport, ViewTransform } from '../../lib/page/viewTransform';
@@ -32,8 +33,8 @@ interface PageGestureOptions extends PageTouchHandlers, OverlayDrag {
 
 interface Press {
   time: number;
-  /** A finger `besideRestingHand` can drag an overlay, but cannot tap: it may be part of that hand. */
   kind: 'single' | 'pinch' | 'besideRestingHand';
+  touch?: TouchData;
 }
 
 function classifyPress({ allTouches, changedTouches }: GestureTouchEvent, previous: Press): Press {
@@ -42,7 +43,20 @@ function classifyPress({ allTouches, changedTouches }: GestureTouchEvent, previo
   if (allTouches.length === 1) return { time, kind: 'single' };
   const isHandResting =
     allTouches.length > changedTouches.length && time - previous.time > MAX_TAP_DURATION_MS;
-  return { time, kind: isHandResting ? 'besideRestingHand' : 'pinch' };
+  return { time, kind: isHandResting ? 'besideRestingHand' : 'pinch', touch: changedTouches[0] };
+}
+
+/** `Gesture.Tap` cannot see this tap. A finger that lifts with the hand is part of that hand. */
+function isTapBesideHand(event: GestureTouchEvent, { kind, time, touch }: Press): boolean {
+  'worklet';
+  const [liftedTouch] = event.changedTouches;
+  return (
+    kind === 'besideRestingHand' &&
+    event.numberOfTouches > 0 &&
+    liftedTouch.id === touch?.id &&
+    Date.now() - time <= MAX_TAP_DURATION_MS &&
+    getDistance(touch, liftedTouch) <= TAP_SLOP
+  );
 }
 
 /**
@@ -92,6 +106,10 @@ export function usePageGesture(options: PageGestureOptions): ComposedGesture {
       const overlayTouch = allTouches.find(({ id }) => id === overlayTouchId.get());
       if (overlayTouchId.get() === null) movePage(allTouches);
       else if (overlayTouch && isDragging.get()) moveOverlay(overlayTouch);
+    })
+    .onTouchesUp((event) => {
+      if (isDragging.get() || !isTapBesideHand(event, latestPress.get())) return;
+      scheduleOnRN(onTap, event.changedTouches[0], animatedTransform.get());
     })
     .onFinalize(() => {
       const isOnPage = overlayTouchId.get() === null;

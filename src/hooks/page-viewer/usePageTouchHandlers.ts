@@ -13,6 +13,8 @@ import type { PageViewerState } from './usePageViewer';
 interface FirstTap {
   screenPoint: Point;
   previousSelection: WordSelection | null;
+  /** Ends the wait for a second tap, even if a resting hand keeps the touch from ending. */
+  timeoutId: ReturnType<typeof setTimeout>;
 }
 
 /**
@@ -29,15 +31,20 @@ export function usePageTouchHandlers({
   const firstTap = useRef<FirstTap | null>(null);
   const timeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function endInteraction(): void {
-    clearTimeout(timeoutId.current);
+  function forgetFirstTap(): void {
     firstTap.current = null;
     setIsAwaitingSecondTap(false);
+  }
+
+  function endInteraction(): void {
+    clearTimeout(timeoutId.current);
+    forgetFirstTap();
     setIsLocked(false);
   }
 
   function onTouchStart(): void {
     clearTimeout(timeoutId.current);
+    clearTimeout(firstTap.current?.timeoutId);
     setIsLocked(true);
   }
 
@@ -54,7 +61,11 @@ export function usePageTouchHandlers({
       endInteraction();
       return;
     }
-    firstTap.current = { screenPoint, previousSelection: selection };
+    firstTap.current = {
+      screenPoint,
+      previousSelection: selection,
+      timeoutId: setTimeout(forgetFirstTap, durations.doubleTap),
+    };
     setIsAwaitingSecondTap(true);
     const tap = { ...toImagePoint(transform, screenPoint), scale: transform.scale };
     const nextSelection = applyTap(selection, tap, layout);

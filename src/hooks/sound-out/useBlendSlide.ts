@@ -14,6 +14,7 @@ import { planSlideCues } from '../../lib/phonics/cues/planCues';
 import type { WordPart } from '../../lib/phonics/cues/types';
 import type { WordLayout } from '../../lib/word-layout/layOutWord';
 import { getLetterBoxes } from '../../lib/word-layout/letterBoxes';
+import { type BrowserDragGuard, useBrowserDragGuard } from '../useBrowserDragGuard';
 
 export interface BlendSlideOptions {
   layout: WordLayout;
@@ -22,7 +23,7 @@ export interface BlendSlideOptions {
   pace: Pace;
 }
 
-interface BlendSlide {
+interface BlendSlide extends Pick<BrowserDragGuard, 'attachGuard'> {
   /** From 0 to 1 along the word. It follows a sweeping highlight, or the child's finger. */
   progress: SharedValue<number>;
   gesture: PanGesture;
@@ -47,6 +48,7 @@ function createSlideGesture(
   { layout, parts, player, pace }: BlendSlideOptions,
   trackWidth: number,
   progress: SharedValue<number>,
+  setIsDragging: BrowserDragGuard['setIsDragging'],
 ): PanGesture {
   const cues = planSlideCues(layout.word, parts);
   const boundaries = parts
@@ -72,9 +74,11 @@ function createSlideGesture(
     .runOnJS(true)
     .minDistance(0)
     .onBegin(handleMove)
+    .onStart(() => setIsDragging(true))
     .onUpdate(handleMove)
     .onFinalize(() => {
       slide.partIndex = null;
+      setIsDragging(false);
     });
 }
 
@@ -82,9 +86,10 @@ function createSlideGesture(
 export function useBlendSlide(options: BlendSlideOptions, trackWidth: number): BlendSlide {
   const { layout, parts, player, pace } = options;
   const progress = useSweepProgress(options);
+  const { attachGuard, setIsDragging } = useBrowserDragGuard();
   const gesture = useMemo(
-    () => createSlideGesture({ layout, parts, player, pace }, trackWidth, progress),
-    [layout, parts, player, pace, trackWidth, progress],
+    () => createSlideGesture({ layout, parts, player, pace }, trackWidth, progress, setIsDragging),
+    [layout, parts, player, pace, trackWidth, progress, setIsDragging],
   );
-  return { progress, gesture };
+  return { progress, gesture, attachGuard };
 }

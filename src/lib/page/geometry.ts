@@ -8,6 +8,7 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 }
 
 export function getDistance(first: Point, second: Point): number {
+  'worklet';
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 

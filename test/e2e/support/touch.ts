@@ -27,6 +27,14 @@ export async function openTouchscreen(page: Page) {
         REST_DURATION_MS,
       ),
     releaseFingers: () => dispatchTouch('touchEnd', []),
+    /** Taps with one more finger, while the others stay down. */
+    async tapNextFinger({ x, y }: Point) {
+      const touchPoints = [{ x, y, id: fingers.length }];
+      await Promise.all([
+        session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints }),
+        session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints }),
+      ]);
+    },
     /** Each step waits until the page has handled the last, unless `intervalMs` sets the pace. */
     async moveFingers(targets: Point[], stepCount = DEFAULT_STEP_COUNT, intervalMs?: number) {
       const origins = fingers;
