@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { studentNameSchema } from '../profile/studentName';
 import { countDays, MAX_RANGE_DAYS } from '../reports/dateRange';
+import { MAX_WORD_LENGTH } from '../typing/typedWord';
 
 export const MAX_CROP_SIDE = 1024;
 export const MAX_REPORT_WORDS = 5000;
 export const MAX_WORD_FORMS = 20;
-const MAX_WORD_LENGTH = 30;
 const MAX_WORD_COUNT = 1_000_000;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_ID_LENGTH = 128;
