@@ -72,9 +72,14 @@ export function listHardWordEvents(
 export function logHardWord(database: LocalDatabase, fields: HardWordFields): void {
   const { studentId, word, lemma, pageId } = fields;
   const currentTime = database.getCurrentTime();
-  const start = subMinutes(currentTime, DEDUPLICATION_WINDOW_MINUTES);
-  const recentEvents = listHardWordEvents(database, studentId, { start, end: currentTime });
-  if (!recentEvents.some((event) => event.lemma === lemma)) {
+  const interval = {
+    start: subMinutes(currentTime, DEDUPLICATION_WINDOW_MINUTES),
+    end: currentTime,
+  };
+  const isDuplicate = openHardWordStores(database, studentId, interval)
+    .flatMap((store) => store.getValue())
+    .some((event) => event.lemma === lemma && isWithinInterval(event.createdAt, interval));
+  if (!isDuplicate) {
     appendRecord(openDayStore(database, studentId, currentTime), {
       ...fields,
       id: database.createId(),

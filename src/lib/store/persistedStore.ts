@@ -88,7 +88,7 @@ export function createPersistedStore<Value>(
     const value = updater(previousValue);
     if (value === previousValue) return true;
     // Throwing now is better than storing a value that the next launch would quarantine.
-    format.schema.parse(value);
+    format.schema.parse(format.selectChanges?.(value, previousValue) ?? value);
     if (blockingFault) {
       reportFault(blockingFault);
       return false;

@@ -11,6 +11,8 @@ export interface ValueFormat<Value> {
   migrations: Migration[];
   /** Returns what is usable of a value that failed `schema`. */
   recoverValue?: (invalidValue: unknown) => Value;
+  /** Returns the part of `value` that a write has to validate; by default, all of it. */
+  selectChanges?(value: Value, previousValue: Value): Value;
 }
 
 export interface DecodedValue<Value> {
@@ -36,6 +38,10 @@ export function defineListFormat<Item>(
     migrations,
     recoverValue: (list) =>
       Array.isArray(list) ? list.flatMap((item) => recordSchema.safeParse(item).data ?? []) : [],
+    selectChanges(list, previousList) {
+      const previousItems = new Set(previousList);
+      return list.filter((item) => !previousItems.has(item));
+    },
   };
 }
 
