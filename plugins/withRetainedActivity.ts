@@ -4,8 +4,8 @@ import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/conf
 const HANDLED_CHANGES = ['fontScale', 'navigation'];
 
 /**
- * Android recreates an activity for each configuration change that it does not declare, and
- * expo-speech then shuts its engine down until the process restarts.
+ * Android recreates an activity for each configuration change that it does not declare, which
+ * discards unsaved input and returns to the profile picker.
  */
 const withRetainedActivity: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { fontSources } from './design/fonts';
 import { ServicesContext } from './hooks/useServices';
+import { reloadAfterActivityRecreation } from './lib/platform/activityRecreation';
 import type { Services } from './lib/services';
 
 const routeContext = require.context('./app');
@@ -17,6 +18,7 @@ export function Root({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isReady = areFontsLoaded || fontError !== null;
 
+  useEffect(() => reloadAfterActivityRecreation(), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

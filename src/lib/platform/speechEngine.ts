@@ -31,7 +31,8 @@ export const speechEngine: SpeechEngine = {
   speakText({ text, voice, rate }, { onStart, onDone, onError }) {
     Speech.speak(text, {
       voice: voice.id,
-      language: voice.language,
+      // Android cannot parse a tag with a region, and falls back to the device's language.
+      language: Platform.OS === 'android' ? 'en' : voice.language,
       rate,
       onStart,
       onDone,
