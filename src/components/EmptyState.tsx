@@ -4,33 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { cornerRadii, layoutSizes, spacing } from '../design/dimensions';
 import type { IconName } from '../design/icons';
 import { useSurfaceStyle } from '../hooks/useSurfaceStyle';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-interface EmptyStateProps {
+const MAX_TEXT_SCALE = 1.5;
+
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   /** Says what to do next. */
-  message?: string;
-  children?: ReactNode;
+  message: string;
 }
 
 /** Fills the free space of a screen that has no content, or whose content failed to load. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message }: EmptyStateProps): ReactNode {
+  const { isShort } = useWindowLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.row]}>
       <View style={[styles.iconCircle, useSurfaceStyle()]}>
         <Icon name={icon} size="xl" color="secondaryText" />
       </View>
-      <AppText variant="heading" isCentered>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="secondaryText" isCentered>
+      <View style={[styles.texts, isShort && styles.rowTexts]}>
+        <AppText variant="heading" maxScale={MAX_TEXT_SCALE} isCentered={!isShort}>
+          {title}
+        </AppText>
+        <AppText color="secondaryText" maxScale={MAX_TEXT_SCALE} isCentered={!isShort}>
           {message}
         </AppText>
-      )}
-      {children}
+      </View>
     </View>
   );
 }
@@ -38,17 +40,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: layoutSizes.maxDialogWidth,
-    alignSelf: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.lg,
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  iconCircle: {
-    alignSelf: 'center',
-    marginBottom: spacing.xs,
-    padding: spacing.lg,
-    borderRadius: cornerRadii.pill,
-  },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  iconCircle: { padding: spacing.lg, borderRadius: cornerRadii.pill },
+  texts: { width: '100%', maxWidth: layoutSizes.maxDialogWidth, gap: spacing.xs },
+  rowTexts: { width: 'auto', flexShrink: 1 },
 });

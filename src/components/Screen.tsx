@@ -41,7 +41,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
-  const edgePadding = useWindowLayout().isShort ? spacing.xs : spacing.md;
+  const { edgePadding } = useWindowLayout();
   const screenStyle = {
     backgroundColor: usePalette().background,
     paddingTop: insets.top,

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { controlSizes, spacing } from '../design/dimensions';
 import { useGoBack } from '../hooks/useGoBack';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-const MAX_TITLE_SCALE = 1.3;
+import { ScreenTitle } from './ScreenTitle';
 
 const EXIT_BUTTONS = {
   back: { icon: 'arrow-left', label: 'Back' },
@@ -16,31 +14,17 @@ const EXIT_BUTTONS = {
 interface ScreenHeaderProps {
   title?: string;
   exitButton?: keyof typeof EXIT_BUTTONS;
-  /** Defaults to going back. */
-  onExit?: () => void;
   /** Shown after the title. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  exitButton,
-  onExit,
-  children,
-}: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, exitButton, children }: ScreenHeaderProps): ReactNode {
   const goBack = useGoBack();
   return (
     <View style={styles.header}>
-      {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={onExit ?? goBack} />}
+      {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={goBack} />}
       {title !== undefined && (
-        <AppText
-          role="heading"
-          variant={exitButton ? 'heading' : 'title'}
-          maxScale={MAX_TITLE_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <ScreenTitle variant={exitButton ? 'heading' : 'title'}>{title}</ScreenTitle>
       )}
       {children}
     </View>
@@ -54,5 +38,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flex: 1, minWidth: 0, textAlign: 'left' },
 });

@@ -10,6 +10,9 @@ export interface Palette {
   surface: string;
   /** Opaque fill of keys and of the selected segment. */
   raisedSurface: string;
+  dialogSurface: string;
+  /** Dims the screen behind a dialog. */
+  dialogScrim: string;
   border: string;
   /** Syllable dividers and the track of the blend arrow. */
   guide: string;
@@ -17,7 +20,7 @@ export interface Palette {
   success: string;
   /** Text and icons on any card color. */
   cardText: string;
-  /** Dims a page image, or the screen behind a dialog. */
+  /** Dims a page image. */
   scrim: string;
   /** Frames and drag handles drawn over a page image. */
   handle: string;
@@ -41,6 +44,8 @@ export const palettes: Record<ColorScheme, Palette> = {
     dimmedText: '#8C8A87',
     surface: 'rgba(0, 0, 0, 0.035)',
     raisedSurface: '#FFFFFF',
+    dialogSurface: '#FDFBF7',
+    dialogScrim: 'rgba(20, 17, 14, 0.52)',
     border: 'rgba(0, 0, 0, 0.1)',
     guide: '#D6D3CE',
     error: '#C62F3E',
@@ -54,6 +59,8 @@ export const palettes: Record<ColorScheme, Palette> = {
     dimmedText: '#7D7772',
     surface: 'rgba(255, 255, 255, 0.07)',
     raisedSurface: '#45403B',
+    dialogSurface: '#2A2622',
+    dialogScrim: 'rgba(0, 0, 0, 0.7)',
     border: 'rgba(255, 255, 255, 0.14)',
     guide: '#524D48',
     error: '#FF8A8A',

@@ -19,6 +19,9 @@ export interface FontStyle {
 
 export const LINE_HEIGHT_RATIO = 1.35;
 
+/** A title is already large, so it follows the user's text size setting only this far. */
+export const MAX_TITLE_SCALE = 1.3;
+
 export const fontFamiliesByWeight: Record<Audience, Record<FontStyle['weight'], string>> = {
   child: {
     light: fontFamilies.childRegular,

@@ -9,7 +9,6 @@ function confirmDiscard(): Promise<boolean> {
     title: 'Discard changes?',
     message: 'Your changes have not been saved.',
     confirmLabel: 'Discard',
-    confirmIcon: 'trash-2',
     cancelLabel: 'Keep editing',
     isDestructive: true,
   });

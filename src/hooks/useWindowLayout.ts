@@ -10,17 +10,21 @@ export interface WindowLayout {
   isShort: boolean;
   /** Horizontal margin of a screen's content. */
   screenMargin: number;
+  /** Vertical padding of a screen's header and footer. */
+  edgePadding: number;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isNarrow = width < layoutSizes.compactWidth;
+  const isShort = height < layoutSizes.compactHeight;
   return {
     width,
     height,
     isNarrow,
     isLandscape: width > height,
-    isShort: height < layoutSizes.compactHeight,
+    isShort,
     screenMargin: isNarrow ? spacing.md : spacing.lg,
+    edgePadding: isShort ? spacing.xs : spacing.md,
   };
 }

@@ -75,7 +75,7 @@ test('a card word that has left the dictionary can still be removed', async ({ p
   await startWithCard(page, [{ displayWord: 'zorblat' }]);
   await tapTab(page, 'Words');
   await tapButton(page, 'zorblat');
-  await expect(page.getByText("I can't sound out “zorblat” now")).toBeVisible();
+  await expect(page.getByText('I can’t sound out “zorblat” now')).toBeVisible();
   await tapButton(page, 'Remove');
   await tapDialogButton(page, 'Remove');
   await expect(page.getByText('No words yet')).toBeVisible();

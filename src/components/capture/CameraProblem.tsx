@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePhotoImport } from '../../hooks/capture/usePhotoImport';
-import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { EmptyState } from '../EmptyState';
-import { Screen } from '../Screen';
+import { ProblemScreen } from '../ProblemScreen';
 import { ScreenHeader } from '../ScreenHeader';
 import { ImportProgress } from './ImportProgress';
 
@@ -28,10 +26,8 @@ interface CameraProblemProps {
 }
 
 export function CameraProblem({ problem, onRetry }: CameraProblemProps): ReactNode {
-  const { title, message } = EXPLANATIONS[problem];
   const { isShort } = useWindowLayout();
   const { isImporting, openPicker } = usePhotoImport('replace');
-  useSpokenMessage(`${title}. ${message}`);
 
   const primaryButton =
     problem === 'denied' ? (
@@ -60,9 +56,13 @@ export function CameraProblem({ problem, onRetry }: CameraProblemProps): ReactNo
   );
   return (
     <>
-      <Screen header={<ScreenHeader exitButton="back" title="Camera" />} footer={footer}>
-        <EmptyState icon="camera-off" title={title} message={message} />
-      </Screen>
+      <ProblemScreen
+        header={<ScreenHeader exitButton="back" title="Camera" />}
+        icon="camera-off"
+        {...EXPLANATIONS[problem]}
+      >
+        {footer}
+      </ProblemScreen>
       {isImporting && <ImportProgress />}
     </>
   );

@@ -17,11 +17,8 @@ interface CaptureLayoutProps {
 
 export function CaptureLayout({ title, controls, children }: CaptureLayoutProps): ReactNode {
   const palette = usePalette();
-  const { isLandscape, isShort, screenMargin } = useWindowLayout();
-  const padding = {
-    paddingHorizontal: screenMargin,
-    paddingVertical: isShort ? spacing.xs : spacing.md,
-  };
+  const { isLandscape, screenMargin, edgePadding } = useWindowLayout();
+  const padding = { paddingHorizontal: screenMargin, paddingVertical: edgePadding };
   return (
     <Screen layout="fill" contentStyle={isLandscape && styles.landscape}>
       <View style={styles.fill}>

@@ -12,10 +12,12 @@ const PROGRESS_TEXT = 'Getting your page ready';
 export function ImportProgress(): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: palette.scrim }]}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: palette.dialogScrim }]}
+    >
       <View
         role="alert"
-        style={[styles.card, useSurfaceStyle(), { backgroundColor: palette.background }]}
+        style={[styles.card, useSurfaceStyle(), { backgroundColor: palette.dialogSurface }]}
       >
         <ActivityIndicator aria-label={PROGRESS_TEXT} size="large" color={palette.text} />
         <AppText isCentered>{PROGRESS_TEXT}</AppText>

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { borderWidths, spacing } from '../../design/dimensions';
+import { MAX_TITLE_SCALE } from '../../design/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGateAnswer } from '../../hooks/useGateAnswer';
 import { usePalette } from '../../hooks/usePalette';
@@ -11,7 +12,7 @@ import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { GateKeypad } from './GateKeypad';
 
-const COMPACT_SUM_SIZE = 38;
+const COMPACT_SUM_SIZE = 34;
 const REJECTION_MESSAGE = 'That was not right. Try this one.';
 
 export function GateScreen(): ReactNode {
@@ -30,7 +31,7 @@ export function GateScreen(): ReactNode {
       contentStyle={[styles.content, isSideBySide && styles.sideBySide]}
     >
       <View style={[styles.prompt, isSideBySide && styles.half]}>
-        <AppText role="heading" variant="title" isCentered>
+        <AppText role="heading" variant="title" maxScale={MAX_TITLE_SCALE} isCentered>
           For grown-ups
         </AppText>
         <AppText aria-live="polite" color={wasRejected ? 'error' : 'secondaryText'} isCentered>

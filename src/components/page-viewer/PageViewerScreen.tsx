@@ -3,22 +3,16 @@ import type { ReactNode } from 'react';
 
 import { useOpenPage } from '../../hooks/page-viewer/useOpenPage';
 import { useServices } from '../../hooks/useServices';
-import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStudent } from '../../hooks/useStudent';
 import { openPageStore, type PageCapture } from '../../lib/store/pages';
-import { EmptyState } from '../EmptyState';
+import { ProblemScreen } from '../ProblemScreen';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { PageViewer } from './PageViewer';
 
-function UnavailablePage({ title, message }: { title: string; message: string }): ReactNode {
-  useSpokenMessage(`${title}. ${message}`);
-  return (
-    <Screen header={<ScreenHeader exitButton="back" />}>
-      <EmptyState icon="image" title={title} message={message} />
-    </Screen>
-  );
+function UnavailablePage(problem: { title: string; message: string }): ReactNode {
+  return <ProblemScreen header={<ScreenHeader exitButton="back" />} icon="image" {...problem} />;
 }
 
 function PageLoader({ record }: { record: PageCapture }): ReactNode {

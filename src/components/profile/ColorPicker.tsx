@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardColors } from '../../design/colors';
-import { borderWidths, controlSizes, cornerRadii, spacing } from '../../design/dimensions';
+import {
+  borderWidths,
+  controlSizes,
+  cornerRadii,
+  layoutSizes,
+  spacing,
+} from '../../design/dimensions';
 import { usePalette } from '../../hooks/usePalette';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Icon } from '../Icon';
@@ -19,10 +25,12 @@ interface ColorPickerProps {
 
 export function ColorPicker({ label, value, onChange }: ColorPickerProps): ReactNode {
   const palette = usePalette();
-  const diameter = useWindowLayout().isNarrow ? controlSizes.minTarget : controlSizes.dragHandle;
+  const { width, isNarrow } = useWindowLayout();
+  const isOneRow = width >= layoutSizes.maxContentWidth;
+  const diameter = isNarrow || isOneRow ? controlSizes.minTarget : controlSizes.dragHandle;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {COLOR_ROWS.map((colors) => (
+      {(isOneRow ? [cardColors] : COLOR_ROWS).map((colors) => (
         <View key={colors[0].hex} style={styles.row}>
           {colors.map(({ name, hex }) => (
             <Touchable

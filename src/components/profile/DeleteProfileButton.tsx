@@ -15,7 +15,6 @@ export function DeleteProfileButton({ profile }: { profile: StudentProfile }): R
       message:
         'This removes their pages, word card, hard words and reports from this device. It cannot be undone.',
       confirmLabel: 'Delete',
-      confirmIcon: 'trash-2',
       cancelLabel: 'Cancel',
       isDestructive: true,
     });

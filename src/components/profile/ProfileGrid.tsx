@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutSizes, spacing } from '../../design/dimensions';
+import { MAX_TITLE_SCALE } from '../../design/typography';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StudentProfile } from '../../lib/store/profiles';
@@ -35,7 +36,7 @@ export function ProfileGrid({ profiles, onSelect }: ProfileGridProps): ReactNode
       ListHeaderComponent={
         <View style={[styles.header, isShort && styles.shortHeader]}>
           <Logo size="small" />
-          <AppText role="heading" variant="title" isCentered>
+          <AppText role="heading" variant="title" maxScale={MAX_TITLE_SCALE} isCentered>
             Who is reading?
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../design/dimensions';
+import { MAX_TITLE_SCALE } from '../../design/typography';
 import { useProfiles } from '../../hooks/useProfiles';
 import { allowWebUpdates } from '../../lib/platform/serviceWorker';
 import type { StudentProfile } from '../../lib/store/profiles';
@@ -48,7 +49,7 @@ export function ProfilePickerScreen(): ReactNode {
       footer={<Button label="Add" icon="plus" onPress={openProfileEditor} />}
     >
       <Logo size="large" />
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant="display" maxScale={MAX_TITLE_SCALE}>
         Wordsill
       </AppText>
       <AppText color="secondaryText" isCentered>
@@ -59,5 +60,10 @@ export function ProfilePickerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xxl },
+  welcome: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: spacing.lg,
+    paddingBottom: 0,
+  },
 });

@@ -5,11 +5,13 @@ import { cornerRadii, spacing } from '../../design/dimensions';
 import { getInitial } from '../../lib/profile/studentName';
 import type { StudentProfile } from '../../lib/store/profiles';
 import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 import { Touchable } from '../Touchable';
 
 const INITIAL_SIZE_RATIO = 0.38;
 const NAME_SIZE_RATIO = 0.14;
 const MIN_NAME_SIZE = 16;
+const MIN_LONG_NAME_SIZE = 13;
 const MAX_NAME_SCALE = 1.3;
 
 interface ProfileTileProps {
@@ -35,15 +37,18 @@ export function ProfileTile({ profile, sideLength, onPress }: ProfileTileProps):
       >
         {getInitial(profile.name)}
       </AppText>
-      <AppText
+      <FittedText
+        isMultiline
         size={Math.max(MIN_NAME_SIZE, sideLength * NAME_SIZE_RATIO)}
+        minSize={MIN_LONG_NAME_SIZE}
+        maxWidth={sideLength - 2 * spacing.xs}
         maxScale={MAX_NAME_SCALE}
         color="cardText"
         isCentered
         style={styles.name}
       >
         {profile.name}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }
@@ -52,8 +57,8 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xs,
+    padding: spacing.xxs,
     borderRadius: cornerRadii.card,
   },
-  name: { maxWidth: '100%', marginTop: -spacing.xs, marginBottom: spacing.xs },
+  name: { maxWidth: '100%', marginTop: -spacing.xxs, marginBottom: spacing.xs },
 });

@@ -22,7 +22,6 @@ export function DeletePageButton({ page }: { page: PageCapture }): ReactNode {
       title: 'Delete this page?',
       message: 'The picture goes away. Your words stay.',
       confirmLabel: 'Delete',
-      confirmIcon: 'trash-2',
       cancelLabel: 'Cancel',
       isDestructive: true,
     });

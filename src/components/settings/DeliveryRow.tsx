@@ -52,7 +52,6 @@ export function DeliveryRow({
       title: removalTitle,
       message: 'It will not be sent.',
       confirmLabel: 'Remove',
-      confirmIcon: 'trash-2',
       cancelLabel: 'Cancel',
       isDestructive: true,
     });

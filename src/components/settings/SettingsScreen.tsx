@@ -14,30 +14,40 @@ import { Section } from '../Section';
 import { LinkRow } from './LinkRow';
 import { TeacherSection } from './TeacherSection';
 
+/** A longer list of profiles goes last, or it would push Reports several screens down. */
+const MAX_LEADING_PROFILE_COUNT = 6;
+
 function formatProfileSummary({ phonicsModel, keyboardLayout }: StudentProfile): string {
   return `${phonicsModelOptions[phonicsModel].label} · ${keyboardLayoutOptions[keyboardLayout].label}`;
+}
+
+function ProfileSection({ profiles }: { profiles: StudentProfile[] }): ReactNode {
+  return (
+    <Section title="Profiles">
+      <ListGroup>
+        {profiles.map((profile) => (
+          <LinkRow
+            key={profile.id}
+            title={profile.name}
+            subtitle={formatProfileSummary(profile)}
+            leading={<Avatar profile={profile} />}
+            href={{ pathname: '/settings/profile', params: { id: profile.id } }}
+          />
+        ))}
+        <LinkRow title="Add a reader" trailingIcon="plus" href="/settings/profile" />
+      </ListGroup>
+    </Section>
+  );
 }
 
 export function SettingsScreen(): ReactNode {
   const { database } = useServices();
   const student = useStudent();
   const profiles = useProfiles();
+  const isLargeClass = profiles.length > MAX_LEADING_PROFILE_COUNT;
   return (
     <Screen hasTabBar header={<ScreenHeader title="Settings" />}>
-      <Section title="Profiles">
-        <ListGroup>
-          {profiles.map((profile) => (
-            <LinkRow
-              key={profile.id}
-              title={profile.name}
-              subtitle={formatProfileSummary(profile)}
-              leading={<Avatar profile={profile} />}
-              href={{ pathname: '/settings/profile', params: { id: profile.id } }}
-            />
-          ))}
-          <LinkRow title="Add a reader" trailingIcon="plus" href="/settings/profile" />
-        </ListGroup>
-      </Section>
+      {!isLargeClass && <ProfileSection profiles={profiles} />}
       <Section title={`Sounding out · ${student.name}`}>
         <ListGroup>
           <PhonogramSwitch
@@ -55,6 +65,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow title="Privacy and credits" href="/settings/privacy" />
         </ListGroup>
       </Section>
+      {isLargeClass && <ProfileSection profiles={profiles} />}
     </Screen>
   );
 }

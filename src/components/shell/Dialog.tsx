@@ -3,11 +3,14 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { borderWidths, cornerRadii, layoutSizes, spacing } from '../../design/dimensions';
 import { usePalette } from '../../hooks/usePalette';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { DialogOptions } from '../../lib/store/dialog';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { DoubleTapGuard } from './DoubleTapGuard';
+
+const MAX_TEXT_SCALE = 1.5;
 
 interface DialogProps extends DialogOptions {
   onClose: (isConfirmed: boolean) => void;
@@ -17,13 +20,13 @@ export function Dialog({
   title,
   message,
   confirmLabel,
-  confirmIcon = 'check',
   cancelLabel,
   isDestructive,
   onClose,
 }: DialogProps): ReactNode {
   const palette = usePalette();
-  const cardColors = { backgroundColor: palette.background, borderColor: palette.border };
+  const cardColors = { backgroundColor: palette.dialogSurface, borderColor: palette.border };
+  const paddingVertical = useWindowLayout().isShort ? spacing.lg : spacing.xxl;
   return (
     <Modal
       aria-label={title}
@@ -33,12 +36,16 @@ export function Dialog({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => onClose(false)}
     >
-      <View style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
+      <View style={[styles.backdrop, { backgroundColor: palette.dialogScrim, paddingVertical }]}>
         <ScrollView style={[styles.card, cardColors]} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxScale={MAX_TEXT_SCALE}>
             {title}
           </AppText>
-          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+          {message !== undefined && (
+            <AppText color="secondaryText" maxScale={MAX_TEXT_SCALE}>
+              {message}
+            </AppText>
+          )}
           <ButtonRow>
             {cancelLabel !== undefined && (
               <Button
@@ -50,7 +57,7 @@ export function Dialog({
             )}
             <Button
               label={confirmLabel}
-              icon={confirmIcon}
+              icon={isDestructive ? 'trash-2' : 'check'}
               variant={isDestructive ? 'destructive' : 'primary'}
               onPress={() => onClose(true)}
             />
@@ -68,7 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xxl,
   },
   card: {
     flexGrow: 0,

@@ -31,25 +31,32 @@ interface TabProps {
 function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
   const { cardColor } = useStudent();
   const { isShort } = useWindowLayout();
+  const indicatorColor = { backgroundColor: isSelected ? cardColor : 'transparent' };
+  // A short window has the label beside the icon, on the indicator.
+  const selectedColor = isShort ? 'cardText' : 'text';
+  const labelText = (
+    <AppText
+      variant="caption"
+      isBold={isSelected}
+      color={isSelected ? selectedColor : 'secondaryText'}
+      maxScale={MAX_LABEL_SCALE}
+    >
+      {label}
+    </AppText>
+  );
   return (
     <Touchable
       role="tab"
       label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isShort && styles.horizontalTab]}
+      style={styles.tab}
     >
-      <View style={[styles.indicator, { backgroundColor: isSelected ? cardColor : 'transparent' }]}>
+      <View style={[styles.indicator, indicatorColor]}>
         <Icon name={icon} color={isSelected ? 'cardText' : 'secondaryText'} />
+        {isShort && labelText}
       </View>
-      <AppText
-        variant="caption"
-        isBold={isSelected}
-        color={isSelected ? 'text' : 'secondaryText'}
-        maxScale={MAX_LABEL_SCALE}
-      >
-        {label}
-      </AppText>
+      {!isShort && labelText}
     </Touchable>
   );
 }
@@ -98,12 +105,14 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     paddingVertical: spacing.xs,
   },
-  horizontalTab: { flexDirection: 'row', gap: spacing.xs },
   indicator: {
-    width: 64,
+    minWidth: 64,
     height: 34,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: cornerRadii.pill,
     overflow: 'hidden',
   },

@@ -1,22 +1,29 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { controlSizes, cornerRadii, layoutSizes, spacing } from '../../design/dimensions';
+import { controlSizes, cornerRadii, spacing } from '../../design/dimensions';
 import { durations } from '../../design/motion';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { usePalette } from '../../hooks/usePalette';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { dismissToast, toastStore } from '../../lib/store/toast';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 const TOAST_DURATIONS_MS = { success: 2500, error: 6000 };
-const HEADER_HEIGHT = controlSizes.roundButton + 2 * spacing.md;
+const MAX_TEXT_SCALE = 1.25;
 
+/** A toast covers the screen's title, which leaves the content and the Back button in view. */
 export function ToastHost(): ReactNode {
   const palette = usePalette();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const { top, left, right } = useSafeAreaInsets();
+  const columnStyle = useColumnStyle();
+  const { edgePadding } = useWindowLayout();
+  const pathname = usePathname();
   const message = useStore(toastStore, (state) => state.message);
 
   useEffect(() => {
@@ -25,42 +32,38 @@ export function ToastHost(): ReactNode {
     const timeoutId = setTimeout(dismissToast, TOAST_DURATIONS_MS[message.kind]);
     return () => clearTimeout(timeoutId);
   }, [message]);
+  useEffect(() => dismissToast, [pathname]);
 
   const isError = message?.kind === 'error';
   return (
-    <View role="status" style={[styles.region, { top }]}>
-      {message && (
-        <Animated.View
-          entering={FadeIn.duration(durations.fade)}
-          style={[styles.toast, { backgroundColor: isError ? palette.error : palette.text }]}
-        >
-          <Icon name={isError ? 'alert-circle' : 'check'} color="background" />
-          <AppText color="background" style={styles.text}>
-            {message.text}
-          </AppText>
-        </Animated.View>
-      )}
+    <View role="status" style={[styles.region, { top: top + edgePadding, left, right }]}>
+      <View style={columnStyle}>
+        {message && (
+          <Animated.View
+            entering={FadeIn.duration(durations.fade)}
+            style={[styles.toast, { backgroundColor: isError ? palette.error : palette.text }]}
+          >
+            <Icon name={isError ? 'alert-circle' : 'check'} color="background" />
+            <AppText color="background" maxScale={MAX_TEXT_SCALE} style={styles.text}>
+              {message.text}
+            </AppText>
+          </Animated.View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  region: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  region: { position: 'absolute', pointerEvents: 'none' },
   toast: {
-    flexShrink: 1,
-    maxWidth: layoutSizes.maxDialogWidth,
+    minHeight: controlSizes.roundButton,
+    marginLeft: controlSizes.roundButton + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: cornerRadii.button,
   },
   text: { flexShrink: 1 },

@@ -4,22 +4,22 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { PendingLookup } from '../../hooks/sound-out/useWordLookup';
 import { usePalette } from '../../hooks/usePalette';
 import { Button } from '../Button';
+import { ProblemScreen } from '../ProblemScreen';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
-import { WordProblem } from './WordProblem';
 
 /** The screen while the dictionary loads, or after it has failed to. */
 export function LookupStatus({ lookup }: { lookup: PendingLookup }): ReactNode {
   const { secondaryText } = usePalette();
   if (lookup.status === 'failed') {
     return (
-      <WordProblem
+      <ProblemScreen
         icon="cloud-off"
         title="I could not open my dictionary"
         message="Try again, or ask a grown-up to check the internet."
       >
         <Button label="Try again" icon="refresh-cw" onPress={lookup.retryLookup} />
-      </WordProblem>
+      </ProblemScreen>
     );
   }
   return (

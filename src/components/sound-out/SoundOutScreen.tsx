@@ -7,10 +7,10 @@ import { useTextParam } from '../../hooks/useTextParam';
 import { normalizeWord } from '../../lib/dictionary/normalizeWord';
 import { isTypeableWord, MAX_WORD_LENGTH } from '../../lib/typing/typedWord';
 import { Button } from '../Button';
+import { ProblemScreen } from '../ProblemScreen';
 import { FoundWord } from './FoundWord';
 import { LookupStatus } from './LookupStatus';
 import { UnknownWord } from './UnknownWord';
-import { WordProblem } from './WordProblem';
 
 export function SoundOutScreen(): ReactNode {
   const word = useTextParam('word');
@@ -28,12 +28,12 @@ export function SoundOutScreen(): ReactNode {
     return <UnknownWord word={normalizedWord} suggestions={lookup.suggestions} />;
   }
   return (
-    <WordProblem
+    <ProblemScreen
       icon="help-circle"
       title="That does not look like a word"
       message={`Try one word, with up to ${MAX_WORD_LENGTH} letters and no numbers.`}
     >
       <Button label="Try another word" icon="arrow-left" onPress={goBack} />
-    </WordProblem>
+    </ProblemScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../design/dimensions';
 import { useCuePlayer } from '../../hooks/sound-out/useCuePlayer';
@@ -9,9 +9,10 @@ import { useStudent } from '../../hooks/useStudent';
 import { planSpellingCues } from '../../lib/phonics/cues/planCues';
 import type { Size } from '../../lib/word-layout/fitLines';
 import { layOutWord, type WordLayout } from '../../lib/word-layout/layOutWord';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { FittedText } from '../FittedText';
 import { ScreenHeader } from '../ScreenHeader';
+import { ScrollColumn } from '../ScrollColumn';
 import { MissingWordButton } from './MissingWordButton';
 import { Suggestions } from './Suggestions';
 import { VoiceNotice } from './VoiceNotice';
@@ -59,16 +60,22 @@ export function UnknownWord({ word, suggestions }: UnknownWordProps): ReactNode 
     <WordScreen header={<ScreenHeader exitButton="close" />} controls={controls}>
       <VoiceNotice player={player} />
       <View style={styles.area} {...measuredProps}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollColumn contentContainerStyle={styles.content}>
           <View style={styles.word}>
             {layout && <WordFigure layout={layout} player={player} highlightColor={cardColor} />}
           </View>
-          <AppText role="heading" size={MESSAGE_SIZE} maxScale={MAX_MESSAGE_SCALE} isCentered>
+          <FittedText
+            role="heading"
+            maxWidth={size ? size.width - spacing.xs : Infinity}
+            size={MESSAGE_SIZE}
+            maxScale={MAX_MESSAGE_SCALE}
+            isCentered
+          >
             {MESSAGE}
-          </AppText>
+          </FittedText>
           <View style={styles.spacer} />
           {hasSuggestions && <Suggestions words={suggestions} />}
-        </ScrollView>
+        </ScrollColumn>
       </View>
     </WordScreen>
   );
@@ -76,7 +83,7 @@ export function UnknownWord({ word, suggestions }: UnknownWordProps): ReactNode 
 
 const styles = StyleSheet.create({
   area: { flex: 1, marginHorizontal: spacing.md },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xs },
   word: { alignItems: 'center' },
   spacer: { flexGrow: 1, minHeight: spacing.xs, maxHeight: spacing.xxl },
 });

@@ -2,13 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../design/dimensions';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCardWords } from '../../hooks/word-card/useCardWords';
 import { type CardWord, setWordStatus } from '../../lib/store/cardWords';
 import { removeRecord } from '../../lib/store/recordList';
 import { displayToast } from '../../lib/store/toast';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { ToolButton } from '../ToolButton';
 import { confirmRemoval } from './confirmRemoval';
+
+/** A narrower window has no room for both icons beside their labels. */
+const MIN_INLINE_ICON_WIDTH = 390;
 
 const STATUS_CHANGES = {
   practising: {
@@ -28,6 +33,8 @@ const STATUS_CHANGES = {
 export function CardWordActions({ cardWord }: { cardWord: CardWord }): ReactNode {
   const { store } = useCardWords();
   const { status, label, icon, sectionTitle } = STATUS_CHANGES[cardWord.status];
+  const { width, isShort } = useWindowLayout();
+  const ActionButton = isShort || width < MIN_INLINE_ICON_WIDTH ? ToolButton : Button;
 
   function changeStatus(): void {
     if (setWordStatus(store, cardWord.id, status)) displayToast(`Moved to “${sectionTitle}”`);
@@ -40,14 +47,14 @@ export function CardWordActions({ cardWord }: { cardWord: CardWord }): ReactNode
 
   return (
     <ButtonRow>
-      <Button
+      <ActionButton
         label={label}
         icon={icon}
         variant="secondary"
         style={styles.button}
         onPress={changeStatus}
       />
-      <Button
+      <ActionButton
         label="Remove"
         icon="trash-2"
         variant="secondary"

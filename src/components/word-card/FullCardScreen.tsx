@@ -13,10 +13,10 @@ import { findClosestEntry } from '../../lib/phonics/pronunciation';
 import { addCardWord, type CardWord, listWordsByStatus } from '../../lib/store/cardWords';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ProblemScreen } from '../ProblemScreen';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { LookupStatus } from '../sound-out/LookupStatus';
-import { WordProblem } from '../sound-out/WordProblem';
 import { CardWordList } from './CardWordList';
 import { confirmRemoval } from './confirmRemoval';
 
@@ -60,7 +60,7 @@ export function FullCardScreen(): ReactNode {
 
   if (knownWords.length === 0) {
     return (
-      <WordProblem
+      <ProblemScreen
         icon="credit-card"
         title={TITLE}
         message="It has no known words to remove yet. Practise a word, then mark it as known."
@@ -70,7 +70,7 @@ export function FullCardScreen(): ReactNode {
           icon="credit-card"
           onPress={() => router.dismissTo('/words')}
         />
-      </WordProblem>
+      </ProblemScreen>
     );
   }
   if (lookup.status !== 'loaded') return <LookupStatus lookup={lookup} />;

@@ -9,8 +9,8 @@ import { useCardWords } from '../../hooks/word-card/useCardWords';
 import { findClosestEntry } from '../../lib/phonics/pronunciation';
 import { findNextPracticeWord } from '../../lib/store/cardWords';
 import { Button } from '../Button';
+import { ProblemScreen } from '../ProblemScreen';
 import { LookupStatus } from '../sound-out/LookupStatus';
-import { WordProblem } from '../sound-out/WordProblem';
 import { CardWordActions } from './CardWordActions';
 import { PracticeWord } from './PracticeWord';
 
@@ -50,13 +50,13 @@ export function PracticeScreen(): ReactNode {
     );
   }
   return (
-    <WordProblem
+    <ProblemScreen
       icon="help-circle"
-      title={`I can't sound out “${cardWord.displayWord}” now`}
+      title={`I can’t sound out “${cardWord.displayWord}” now`}
       message="Practise it with a grown-up."
     >
       {nextButton}
       <CardWordActions cardWord={cardWord} />
-    </WordProblem>
+    </ProblemScreen>
   );
 }

@@ -27,7 +27,7 @@ export function WordCardScreen(): ReactNode {
         <EmptyState
           icon="credit-card"
           title="No words yet"
-          message="Sound out a word, then tap “Add to my card”."
+          message="When you sound out a word, tap “Add to my card” to keep it here."
         />
       ) : (
         <CardWordList

@@ -6,7 +6,6 @@ export function confirmRemoval({ displayWord }: CardWord, message: string): Prom
     title: `Remove “${displayWord}”?`,
     message,
     confirmLabel: 'Remove',
-    confirmIcon: 'trash-2',
     cancelLabel: 'Keep it',
     isDestructive: true,
   });

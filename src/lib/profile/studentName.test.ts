@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getInitial, studentNameSchema } from './studentName';
+import { getInitial, isolateName, studentNameSchema } from './studentName';
 
 test.each([
   ['  Mia\u00a0', 'Mia'],
@@ -27,4 +27,13 @@ test.each([
   ['👩‍🚀 Sam', '👩‍🚀'],
 ])('getInitial of %j is the whole grapheme %j', (name, expected) => {
   expect(getInitial(name)).toBe(expected);
+});
+
+test.each([
+  ['Mia', 'Mia'],
+  ['किरण', 'किरण'],
+  ['عمر', '\u200eعمر\u200e'],
+  ['שרה', '\u200eשרה\u200e'],
+])('isolateName marks %j only if it is written right to left', (name, expected) => {
+  expect(isolateName(name)).toBe(expected);
 });

@@ -1,12 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { IconName } from '../../design/icons';
-
 export interface DialogOptions {
   title: string;
   message?: string;
   confirmLabel: string;
-  confirmIcon?: IconName;
   /** Omit it for a notice with one button. */
   cancelLabel?: string;
   isDestructive?: boolean;

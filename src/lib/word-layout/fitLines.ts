@@ -1,4 +1,6 @@
-const MAX_FONT_SIZE = 160;
+/** The largest font size on a phone; a wider area raises it in proportion to its width. */
+const BASE_MAX_FONT_SIZE = 160;
+const MAX_FONT_SIZE_PER_POINT = 0.28;
 /** A word is wrapped only if it would otherwise be smaller than this. */
 const PREFERRED_MIN_FONT_SIZE = 64;
 const MIN_FONT_SIZE = 8;
@@ -43,7 +45,8 @@ function wrapItems(itemWidths: number[], gap: number, maxWidth: number): number[
 export function fitLines(itemWidths: number[], metrics: LineMetrics, area: Size): FittedLines {
   const largestFitByLineCount = new Map<number, FittedLines>();
   const maxItemWidth = Math.max(...itemWidths);
-  for (let fontSize = MIN_FONT_SIZE; fontSize <= MAX_FONT_SIZE; fontSize++) {
+  const maxFontSize = Math.max(BASE_MAX_FONT_SIZE, MAX_FONT_SIZE_PER_POINT * area.width);
+  for (let fontSize = MIN_FONT_SIZE; fontSize <= maxFontSize; fontSize++) {
     const maxWidth = area.width / fontSize - 2 * metrics.padding;
     const lines = wrapItems(itemWidths, metrics.gap, maxWidth);
     const height = lines.length * metrics.lineHeight * fontSize;

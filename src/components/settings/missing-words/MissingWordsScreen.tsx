@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useClassRecords, type WithStudentName } from '../../../hooks/reports/useClassRecords';
 import { useServices } from '../../../hooks/useServices';
+import { isolateName } from '../../../lib/profile/studentName';
 import { isPending, NEW_DELIVERY } from '../../../lib/reports/delivery';
 import { formatCount } from '../../../lib/reports/reportText';
 import {
@@ -39,7 +40,7 @@ export function MissingWordsScreen(): ReactNode {
       <DeliveryRow
         key={record.id}
         title={record.word}
-        description={`${record.studentName} · ${format(record.createdAt, 'd MMM')}`}
+        description={`${isolateName(record.studentName)} · ${format(record.createdAt, 'd MMM')}`}
         delivery={record.delivery}
         removalTitle={`Remove “${record.word}”?`}
         onRetry={() => sendRecords([record])}

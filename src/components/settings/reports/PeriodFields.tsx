@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import type { ReportPeriod } from '../../../hooks/reports/useReportPeriod';
 import { MAX_RANGE_DAYS } from '../../../lib/reports/dateRange';
+import { FieldRow } from '../../FieldRow';
+import { FormError } from '../../FormError';
 import { ListGroup } from '../../ListGroup';
 import { SegmentedControl, type SegmentOption } from '../../SegmentedControl';
 import { DateInput } from './DateInput';
-import { FieldRow } from './FieldRow';
-import { FormError } from './FormError';
 
 const PERIOD_OPTIONS: SegmentOption<number | null>[] = [
   ...[7, 30, MAX_RANGE_DAYS].map((dayCount) => ({ value: dayCount, label: `${dayCount} days` })),

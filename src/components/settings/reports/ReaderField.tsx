@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../design/dimensions';
 import type { StudentProfile } from '../../../lib/store/profiles';
 import { AppText } from '../../AppText';
+import { FieldRow } from '../../FieldRow';
 import { Icon } from '../../Icon';
 import { ListRow } from '../../ListRow';
 import { Avatar } from '../../profile/Avatar';
 import { Touchable } from '../../Touchable';
-import { FieldRow } from './FieldRow';
 
 interface ReaderFieldProps {
   profiles: StudentProfile[];

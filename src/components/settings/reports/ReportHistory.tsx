@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useClassRecords, type WithStudentName } from '../../../hooks/reports/useClassRecords';
 import { useServices } from '../../../hooks/useServices';
+import { isolateName } from '../../../lib/profile/studentName';
 import { formatDateRange } from '../../../lib/reports/dateRange';
 import { NEW_DELIVERY } from '../../../lib/reports/delivery';
 import { formatCount } from '../../../lib/reports/reportText';
@@ -28,7 +29,7 @@ export function ReportHistory(): ReactNode {
     return (
       <DeliveryRow
         key={job.id}
-        title={`${job.studentName} · ${formatCount(job.wordCount, 'word')}`}
+        title={`${isolateName(job.studentName)} · ${formatCount(job.wordCount, 'word')}`}
         description={formatDateRange(job, database.getCurrentTime())}
         delivery={job}
         removalTitle={`Remove the report to ${job.email}?`}

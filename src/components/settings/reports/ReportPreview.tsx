@@ -9,11 +9,11 @@ import { formatDateRange, type DateRange } from '../../../lib/reports/dateRange'
 import { formatCount, formatForms } from '../../../lib/reports/reportText';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
+import { FormError } from '../../FormError';
 import { ListGroup } from '../../ListGroup';
 import { ListRow } from '../../ListRow';
 import { Section } from '../../Section';
 import { PagedList } from '../PagedList';
-import { FormError } from './FormError';
 
 const INITIAL_ROW_COUNT = 4;
 
