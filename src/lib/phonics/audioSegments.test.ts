@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
 
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { shardLoaders } from '../../../assets/speech';
 import { planAudioSegments } from './audioSegments';
 import { CLIP_BLENDS, getClipFileName, SOUNDS } from './phonemes';
 import type { Utterance } from './speechOutput';
@@ -53,6 +54,15 @@ test.each([
   ['-', 'hyphen'],
 ])('the name of %s is voiced as "%s"', async (letter, expected) => {
   expect(await describeAudio({ kind: 'letterName', letter })).toBe(expected);
+});
+
+test.each([
+  ['S IH T', '[S], [IH], [T]'],
+  ['IH D', '[IH D]'],
+])('%s is played as %s when the speech texts fail to load', async (phonemes, expected) => {
+  const loadShard = vi.spyOn(shardLoaders, 'ih').mockRejectedValue(new Error('offline'));
+  onTestFinished(() => loadShard.mockRestore());
+  expect(await describeAudio({ kind: 'syllable', phonemes: phonemes.split(' ') })).toBe(expected);
 });
 
 test('the bundled clips are those of the 40 sounds and the blends', () => {

@@ -18,18 +18,24 @@ function createSoundSegment(sound: Sound, prefersClip: boolean): AudioSegment {
   return prefersClip || sound.needsClip ? [clip, text] : [text, clip];
 }
 
+/** A table that fails to load is treated as having no text, so that clips play instead. */
+function findAvailableText(...syllables: string[][]): Promise<string | null> {
+  return findCheckedText(...syllables).catch(() => null);
+}
+
 async function planPhonemes(phonemes: string[], usePureSounds: boolean): Promise<AudioSegment[]> {
   const sounds = getSounds(phonemes);
   if (sounds.length === 1) return [createSoundSegment(sounds[0], usePureSounds)];
 
   const phoneme = phonemes.join(' ');
   if (CLIP_BLENDS.includes(phoneme)) {
-    return [[{ kind: 'clip', phoneme }, ...createTextSegment(await getSpeechText(phonemes))]];
+    const fallbackSources = await getSpeechText(phonemes).then(createTextSegment, () => []);
+    return [[{ kind: 'clip', phoneme }, ...fallbackSources]];
   }
 
   // The text of a consonant cluster ends in "uh".
   const allowsText = !usePureSounds || phonemes.some(isVowelPhoneme);
-  const text = allowsText ? await findCheckedText(phonemes) : null;
+  const text = allowsText ? await findAvailableText(phonemes) : null;
   return text ? [createTextSegment(text)] : planPieces(sounds);
 }
 
@@ -47,10 +53,10 @@ async function planWord(syllables: string[][]): Promise<AudioSegment[]> {
   // A word such as "shh" must not gain an "uh".
   if (!syllables.flat().some(isVowelPhoneme)) return planPhonemes(syllables.flat(), true);
 
-  const wordText = await findCheckedText(...syllables);
+  const wordText = await findAvailableText(...syllables);
   if (wordText) return [createTextSegment(wordText)];
 
-  const texts = await Promise.all(syllables.map((phonemes) => findCheckedText(phonemes)));
+  const texts = await Promise.all(syllables.map((phonemes) => findAvailableText(phonemes)));
   if (texts.every(Boolean)) return [createTextSegment(texts.join(' '))];
 
   const segments = await Promise.all(syllables.map((phonemes) => planPhonemes(phonemes, false)));

@@ -4,12 +4,13 @@ import { getShardName, getSpeechTextKey } from './speechTextKey';
 
 /**
  * Returns the text that `npm run generate:speech-texts` found for one syllable, onset or rime, or
- * for the `syllables` of a heteronym. Returns null if it found none or the table cannot be loaded.
+ * for the `syllables` of a heteronym. Returns null if it found none, and rejects if the table
+ * cannot be loaded.
  */
 export async function findCheckedText(...syllables: (readonly string[])[]): Promise<string | null> {
   const key = getSpeechTextKey(syllables);
-  const shard = await shardLoaders[getShardName(key)]().catch(() => null);
-  return shard?.default.texts[key] ?? null;
+  const shard = await shardLoaders[getShardName(key)]();
+  return shard.default.texts[key] ?? null;
 }
 
 /**
