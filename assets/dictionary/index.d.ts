@@ -6,3 +6,6 @@ export const shardLoaders: Record<string, LoadLines>;
 
 /** The words that may be suggested, commonest first. */
 export const loadCommonWords: LoadLines;
+
+/** The sound keys of the first common words, in the same order. */
+export const loadSoundKeys: LoadLines;

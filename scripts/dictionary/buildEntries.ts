@@ -21,7 +21,7 @@ function buildWordEntries(
   return analyses.flatMap((analysis, index) => {
     const units = buildSoundUnits(spelling, analysis);
     if (!units) return [];
-    const lemma = VOCABULARY.get(findLemma(word, analysis))?.spelling ?? spelling;
+    const lemma = VOCABULARY.get(findLemma(word, analysis, index))?.spelling ?? spelling;
     const examplePhrase = readings[index]?.examplePhrase;
     return {
       word: spelling,
@@ -41,7 +41,8 @@ function buildAbbreviationEntry(word: string, syllableSounds: [string, string][]
       grapheme,
       phoneme: stripStress(phoneme),
       isPhonogram: grapheme.length > 1,
-      isIrregular: true,
+      // A vowel's name is its long sound, which is taught.
+      isIrregular: !/^[aeiou]$/i.test(grapheme),
     },
   ]);
   return { word, lemma: word, syllables: units.map(joinGraphemes), units, isName: false };

@@ -20,7 +20,7 @@ const childWords = new Set(daleChall);
 
 /** Discounts the counts that a word owes to a name, or to a contraction that SUBTLEX splits. */
 function getWordFrequency(key: string): number {
-  if (/^(don|em|haven|re)$/.test(key)) return 0;
+  if (/^(ain|don|em|haven|re)$/.test(key)) return 0;
   return isWord(key, 40) || isUsuallyLowerCase(key) ? getFrequency(key) : 0;
 }
 

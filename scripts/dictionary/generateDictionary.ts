@@ -1,13 +1,17 @@
-/** Writes the packed shards, the suggestion list and their index to assets/dictionary. */
+/** Writes the packed shards, the suggestion lists and their index to assets/dictionary. */
 import { writeFileSync } from 'node:fs';
 
-import { getPackedKey, packEntry } from '../../src/lib/dictionary/packedEntry';
+import { getPackedKey, packEntry, type StoredEntry } from '../../src/lib/dictionary/packedEntry';
+import { getPhonemeSoundKey } from '../../src/lib/dictionary/soundKey';
+import { listPhonemes } from '../../src/lib/dictionary/soundUnits';
 import { buildEntries } from './buildEntries';
 import { getTier, rankCommonWords } from './commonness';
 import { isSuggestible } from './suitability';
 
 const OUTPUT_DIRECTORY = new URL('../../assets/dictionary/', import.meta.url);
 const SHARD_NAMES = [...'abcdefghijklmnopqrstuvwxyz'];
+/** Only this many of the commonest words are suggested for their sound alone. */
+const SOUND_KEY_COUNT = 20_000;
 
 function writeLines(name: string, lines: string[]): void {
   const items = lines.map((line) => JSON.stringify(line));
@@ -22,6 +26,7 @@ function writeIndex(): void {
     ...SHARD_NAMES.map((name) => `  ${name}: () => import('./${name}.json'),`),
     '};',
     "export const loadCommonWords = () => import('./commonWords.json');",
+    "export const loadSoundKeys = () => import('./soundKeys.json');",
   ];
   writeFileSync(new URL('index.js', OUTPUT_DIRECTORY), `${lines.join('\n')}\n`);
 }
@@ -29,6 +34,12 @@ function writeIndex(): void {
 function compareKeys(left: string, right: string): number {
   const [leftKey, rightKey] = [getPackedKey(left), getPackedKey(right)];
   return Number(leftKey > rightKey) - Number(leftKey < rightKey);
+}
+
+function listSoundKeys(words: string[], entries: StoredEntry[]): string[] {
+  // Reversed, so that a heteronym keeps its default reading.
+  const unitsByWord = new Map(entries.toReversed().map(({ word, units }) => [word, units.flat()]));
+  return words.map((word) => getPhonemeSoundKey(listPhonemes(unitsByWord.get(word) ?? [])));
 }
 
 const entries = buildEntries();
@@ -44,10 +55,9 @@ for (const name of SHARD_NAMES) {
     packedEntries.filter((entry) => getPackedKey(entry).startsWith(name)),
   );
 }
-writeLines(
-  'commonWords',
-  commonWords.filter((word) => /^([aI]|..+)$/.test(word)),
-);
+const suggestedWords = commonWords.filter((word) => word.length > 1 || /[aI]/.test(word));
+writeLines('commonWords', suggestedWords);
+writeLines('soundKeys', listSoundKeys(suggestedWords.slice(0, SOUND_KEY_COUNT), entries));
 writeIndex();
 
 const nameCount = entries.filter((entry) => entry.isName).length;

@@ -1,13 +1,11 @@
 /**
  * Writes the table of pronunciations for words that CMUdict lacks. espeak-ng's answer is accepted
- * when the spelling accounts for it and independent methods agree: flite, the analogy model, or the
- * word's parts. Needs the Debian packages espeak-ng, flite and festlex-cmu.
+ * when the spelling accounts for it and enough independent methods agree. Needs the Debian packages
+ * espeak-ng, flite and festlex-cmu.
  */
 import { readFileSync } from 'node:fs';
 
 import { transcribeWithEspeak, transcribeWithFlite } from '../speech-engines/transcribe';
-import { alignWord } from './alignment/alignWord';
-import { UNIT_COSTS } from './alignment/correspondences';
 import { isSamePronunciation, type Phonemes } from './phonemes';
 import { trainAnalogyModel } from './pronunciation/analogyModel';
 import {
@@ -15,13 +13,12 @@ import {
   getTablePronunciations,
 } from './pronunciation/attestedPronunciations';
 import { createAnalyzer, findProductiveComposition } from './pronunciation/createAnalyzer';
+import { isTrustedPronunciation } from './pronunciation/engineEvidence';
 import { writeEnginePronunciations } from './pronunciation/engineTable';
 import { isWord, VOCABULARY } from './sources/vocabulary';
 
 /** CMUdict 0.4, which flite's lexicon and letter-to-sound rules were built from. */
 const FLITE_LEXICON_PATH = '/usr/share/festival/dicts/cmu/cmudict-0.4.out';
-/** Beyond this SCOWL size most words are loans and jargon, so two methods must agree, not one. */
-const MAX_SINGLE_VOTE_SIZE = 60;
 
 const baseAnalyzer = createAnalyzer(() => undefined);
 
@@ -43,19 +40,12 @@ function findAgreedPronunciations(words: string[], trainingWords: string[]): Map
   const espeakTranscriptions = transcribeWithEspeak(words).map(applyCmudictConventions);
   espeakTranscriptions.forEach((phonemes, index) => {
     const word = words[index];
-    const candidatesByMethod = [
-      [fliteTranscriptions[index]],
-      [predictByAnalogy(word)],
-      baseAnalyzer.listCompositions(word).map((composition) => composition.phonemes),
-    ];
-    const voteCount = candidatesByMethod.filter((candidates) =>
-      candidates.some((candidate) => isSamePronunciation(phonemes, candidate)),
-    ).length;
-    const isAligned = alignWord(word, phonemes)?.every(
-      (unit) => unit.cost < UNIT_COSTS.unlistedSilent,
-    );
-    if (isAligned && voteCount >= (isWord(word, MAX_SINGLE_VOTE_SIZE) ? 1 : 2))
-      pronunciations.set(word, phonemes);
+    const isTrusted = isTrustedPronunciation(word, phonemes, {
+      flite: fliteTranscriptions[index],
+      analogy: predictByAnalogy(word),
+      compositions: baseAnalyzer.listCompositions(word).map((composition) => composition.phonemes),
+    });
+    if (isTrusted) pronunciations.set(word, phonemes);
   });
   return pronunciations;
 }

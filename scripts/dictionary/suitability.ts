@@ -5,6 +5,7 @@ import {
   EXCLUDED_WORD_PATTERN,
   EXEMPT_NAMES,
   UNSUGGESTED_LEMMAS,
+  UNSUGGESTED_STEMS,
 } from './tables/exclusions';
 
 const excludedLemmas = new Set(EXCLUDED_LEMMAS);
@@ -23,8 +24,10 @@ export function isExcluded(entry: StoredEntry): boolean {
   return getKeys(entry).some((key) => excludedLemmas.has(key) || EXCLUDED_WORD_PATTERN.test(key));
 }
 
+function isUnsuggestedKey(key: string): boolean {
+  return unsuggestedLemmas.has(key) || UNSUGGESTED_STEMS.some((stem) => key.startsWith(stem));
+}
+
 export function isSuggestible(entry: StoredEntry): boolean {
-  return (
-    !EXEMPT_NAMES.includes(entry.word) && !getKeys(entry).some((key) => unsuggestedLemmas.has(key))
-  );
+  return !EXEMPT_NAMES.includes(entry.word) && !getKeys(entry).some(isUnsuggestedKey);
 }

@@ -72,7 +72,9 @@ function convertEspeakLine(line: string): string {
   const symbols = line.replace(/;|_[:!|]*/g, '').matchAll(/([',]?)([^\s',]+)/g);
   return Array.from(symbols, ([, stressMark, mnemonic]) => {
     const phonemes = PHONEMES_BY_MNEMONIC.get(mnemonic) ?? mnemonic.toUpperCase();
-    return phonemes.replace(/^[AEIOU]\w/, `$&${ESPEAK_STRESS_MARKS.indexOf(stressMark)}`);
+    return phonemes
+      .replace(/ [AEIOU]\w/, '$&0')
+      .replace(/^[AEIOU]\w/, `$&${ESPEAK_STRESS_MARKS.indexOf(stressMark)}`);
   }).join(' ');
 }
 

@@ -26,7 +26,8 @@ function combineOptions(optionLists: readonly string[][]): string[] {
 }
 
 /** Letter sequences that English spelling avoids. */
-const IRREGULAR_PATTERN = /(.)\1\1|q(?!u)|.(wr|rh|kn|wh)|[^aeiouynr]ce$|aa.+e$|h'd|'.+'/;
+const IRREGULAR_PATTERN =
+  /(.)\1\1|q(?!u)|.(wr|rh|kn|wh)|[^aeiouynr]ce$|aa.+e$|h'd|[aeiou]h?'s|'..|'.+'/;
 
 function getRespellings(phonemes: readonly string[]): string[] {
   const vowelIndex = phonemes.findIndex(isVowelPhoneme);
@@ -46,15 +47,35 @@ function isOtherWord(text: string, pronunciation: string): boolean {
   return variants.length > 0 && !variants.includes(pronunciation);
 }
 
-/** Ranks the risk that an engine other than the two that check `text` misreads it; 0 is least. */
+/** How likely an engine other than the two that check a text is to misread it. */
+const RISK_RANKS = {
+  commonWord: 0,
+  ambiguousCommonWord: 1,
+  respelling: 2,
+  ambiguousRespelling: 3,
+  misleadingSpelling: 4,
+  secondaryPronunciation: 5,
+};
+
+const MISLEADING_SPELLINGS = [
+  /^(..|.mn)$/, // often spelled out
+  /^[^aeiou]+y[^aeiou]+$/, // long or short i: lyv
+  /([^aeiou])\1e$|[^aeiou][dt]e'?s?$/, // a sounded final e: seppe, zulte
+  /(ao|[^aeiou][iu]|phy|j)$|aa/, // a foreign look: shao, maj
+];
+
 function getRiskRank(text: string, pronunciation: string): number {
   const variants = getPronunciations(text);
   const isAmbiguous = variants.length > 1;
-  if (variants.length > 0 && variants[0] !== pronunciation) return 5;
-  if (variants.length > 0 && isCommonWord(text)) return isAmbiguous ? 1 : 0;
-  // A pair of letters that is not a word is often spelled out.
-  if (text.length <= 2) return 4;
-  return isAmbiguous ? 3 : 2;
+  if (variants.length > 0 && variants[0] !== pronunciation)
+    return RISK_RANKS.secondaryPronunciation;
+  if (variants.length > 0 && isCommonWord(text)) {
+    return isAmbiguous ? RISK_RANKS.ambiguousCommonWord : RISK_RANKS.commonWord;
+  }
+  if (MISLEADING_SPELLINGS.some((pattern) => pattern.test(text))) {
+    return RISK_RANKS.misleadingSpelling;
+  }
+  return isAmbiguous ? RISK_RANKS.ambiguousRespelling : RISK_RANKS.respelling;
 }
 
 /** Returns texts that may be read as the syllable `phonemes`, the safest first. */

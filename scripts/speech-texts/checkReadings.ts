@@ -1,4 +1,4 @@
-import { ENGINES } from './transcribe';
+import { ENGINES } from './engines';
 
 export interface Reading {
   text: string;

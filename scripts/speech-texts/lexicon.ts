@@ -6,21 +6,26 @@ import { getFrequency } from '../dictionary/sources/frequency';
 import { loadPackageData } from '../dictionary/sources/packageFiles';
 import { loadScowlWords } from '../dictionary/sources/scowl';
 import { EXCLUDED_LEMMAS, EXCLUDED_WORD_PATTERN } from '../dictionary/tables/exclusions';
+import { splitWords } from '../dictionary/tables/parseTable';
 import { normalizePronunciation } from './checkReadings';
 
 /** SCOWL sizes whose words any engine's lexicon can be expected to hold. */
 const COMMON_SIZES = [10, 20, 35, 40, 50];
 
 /** Engines expand these to months, days, titles, units or numbers, or spell them out. */
-const ABBREVIATIONS = `
+const ABBREVIATIONS = splitWords(`
   jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri
   ave capt col corp dept doz esp est etc ext fem gal gen gov hon inc lat lib mag masc max med mil
   min mins misc mol neg nos num para pres prof pos rad ref reg rel rep rev sec secs sen tel temp
-  vol vols ver vid viz lol dos gif ios sos ufo usa ceo dui diy ira ups iou id ids`.split(/\s+/);
-const ROMAN_NUMERAL_PATTERN = /^[lx]*(ix|iv|v?i+)$/;
+  vol vols ver vid viz lol dos gif ios sos ufo usa ceo dui diy ira ups iou id ids
+`);
+/** Greek letters and loans, whose vowel differs between engines. */
+const FOREIGN_WORDS = splitWords('chi mu nu phi psi tao tau xi');
+const ROMAN_NUMERAL_PATTERN = /^(l?x+)?(ix|iv|v?i+)$/;
 
 const EXCLUDED_TEXTS = new Set([
   ...ABBREVIATIONS,
+  ...FOREIGN_WORDS,
   ...EXCLUDED_LEMMAS,
   ...loadPackageData<string[]>('naughty-words/en.json'),
 ]);

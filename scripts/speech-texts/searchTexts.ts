@@ -9,7 +9,7 @@ type FindTexts = (targets: SpeechTarget[]) => (string | undefined)[];
 /** Most searches end at their first candidate, so each round checks more than the one before. */
 const ROUND_BOUNDARIES = [0, 1, 4, 20, Infinity];
 
-/** Pronunciations that are equally standard in American English, such as "carry" with EH. */
+/** Pronunciations that are equally standard in American English, such as "boss" with AA. */
 const ACCEPTED_VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/AE R/, 'EH R'],
   [/AH R/, 'ER'],

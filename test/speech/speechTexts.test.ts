@@ -5,9 +5,9 @@ import {
   selectCorrectReadings,
 } from '../../scripts/speech-texts/checkReadings';
 import { collectTargets } from '../../scripts/speech-texts/collectTargets';
+import { ENGINES } from '../../scripts/speech-texts/engines';
 import { createVariant, getPronunciation } from '../../scripts/speech-texts/searchTexts';
 import { readTable } from '../../scripts/speech-texts/tableFiles';
-import { ENGINES } from '../../scripts/speech-texts/transcribe';
 import { loadAllEntries } from '../../src/lib/dictionary/wordList';
 import { getLetterNameText } from '../../src/lib/phonics/letterNames';
 import { SOUNDS } from '../../src/lib/phonics/phonemes';

@@ -1,10 +1,9 @@
 import type { Analysis } from '../pronunciation/analysis';
-import { getHeteronymReadings } from '../pronunciation/heteronymReadings';
 import { getFrequency } from '../sources/frequency';
 import { loadPackageData } from '../sources/packageFiles';
 import { isWord, VOCABULARY } from '../sources/vocabulary';
-import { hasPartOfSpeech, IRREGULAR_FORMS, isWordNetHeadword } from '../sources/wordNet';
-import { IRREGULAR_ROOTS, UNINFLECTED_WORDS } from '../tables/lemmas';
+import { getIrregularRoots, hasPartOfSpeech, isWordNetHeadword } from '../sources/wordNet';
+import { HETERONYM_ROOTS, IRREGULAR_ROOTS, UNINFLECTED_WORDS } from '../tables/lemmas';
 
 const INFLECTED_TAG = /^(NNS|VB[DGNZ]|(JJ|RB)[RS])$/;
 
@@ -23,15 +22,16 @@ function isMostlyInflected(word: string): boolean {
 function findIrregularRoot(word: string): string | undefined {
   const singular = word.replace(/men$/, 'man').replace(/children$/, 'child');
   if (singular !== word && isWord(singular) && !isWordNetHeadword(word)) return singular;
-  return IRREGULAR_FORMS.map((rootByForm) => rootByForm.get(word)).find(
+  return getIrregularRoots(word).find(
     // WordNet also lists regular forms, which reach here only if their sounds differ (ragged).
-    (root) => root && isWord(root) && !(word.startsWith(root) && /(ed|ing)$/.test(word)),
+    (root) => isWord(root) && !(word.startsWith(root) && /(ed|ing)$/.test(word)),
   );
 }
 
-/** Returns true for a word that is seldom the irregular form of `root`: ground, cola. */
+/** Returns true for a word that is seldom the irregular form of `root`: ground, dive, cola. */
 function outranksIrregularRoot(word: string, root: string): boolean {
   if (!hasPartOfSpeech(word, 'noun', 'verb')) return false;
+  if (hasPartOfSpeech(word, 'verb') && !hasPartOfSpeech(root, 'verb')) return true;
   if (tagsByWord.has(word)) return !isMostlyInflected(word);
   return word.endsWith('a') && getFrequency(word) > getFrequency(root) / 2;
 }
@@ -54,22 +54,17 @@ function outranksRegularRoot(word: string, stem: string): boolean {
 }
 
 /**
- * Returns the lookup key of the root that this reading of `word` is an inflection of, or `word`.
+ * Returns the lookup key of the root that `word` is an inflection of, or `word`. `readingIndex`
+ * selects one reading of a heteronym.
  */
-export function findLemma(word: string, { segmentation, phonemes }: Analysis): string {
+export function findLemma(word: string, { segmentation }: Analysis, readingIndex: number): string {
   const headword = VOCABULARY.get(word);
   if (headword?.isName) return headword.singular ?? word;
   if (UNINFLECTED_WORDS.has(word)) return word;
-  const listedRoot = IRREGULAR_ROOTS.get(word);
+  const listedRoot = HETERONYM_ROOTS.get(word)?.[readingIndex] ?? IRREGULAR_ROOTS.get(word);
   if (listedRoot) return listedRoot;
 
-  // Of a heteronym's readings, the later one is the irregular form: dove, wound, lives.
-  const readingIndex = getHeteronymReadings(word).findIndex(
-    (reading) => reading.phonemes === phonemes,
-  );
-  const irregularRoot = readingIndex === 0 ? undefined : findIrregularRoot(word);
-  if (irregularRoot && readingIndex > 0) return irregularRoot;
-
+  const irregularRoot = findIrregularRoot(word);
   if (segmentation?.kind === 'inflection' && segmentation.isProductive) {
     const [stem] = segmentation.words;
     // wives is from wife, not from the verb wive.

@@ -32,7 +32,9 @@ function canInflect(word: string, stem: string, suffix: string): boolean {
         !hasPartOfSpeech(base, 'verb'))
     );
   }
-  return hasPartOfSpeech(stem, 'noun', 'verb') || (!isWordNetHeadword(word) && stem.length > 3);
+  if (hasPartOfSpeech(stem, 'noun', 'verb')) return true;
+  // A stem that WordNet lacks may itself be inflected: hearses is not from hears.
+  return !isWordNetHeadword(word) && stem.length > 3 && !/[^su]s$/.test(stem);
 }
 
 export function findInflections(word: string): Segmentation[] {

@@ -1,7 +1,9 @@
 import { getFrequency } from '../sources/frequency';
 import { isWord } from '../sources/vocabulary';
 import {
+  AFFIX_HOMOGRAPHS,
   BOUNDARY_PREFIXES,
+  FREE_COMPOUND_HEADS,
   PREFIXES,
   SHORT_COMPOUND_HEADS,
   SHORT_COMPOUND_MODIFIERS,
@@ -52,16 +54,30 @@ function canFormCompound([modifier, head]: string[]): boolean {
   );
 }
 
-function findCompounds(word: string): Segmentation[] {
+/** Returns true if `words` are common, and could not be other words: not seas and cape. */
+function isEvidentCompound(words: string[]): boolean {
+  const [modifier, head] = words;
+  if (FREE_COMPOUND_HEADS.has(head)) return true;
+  if (modifier.endsWith('s') && isWord(modifier.slice(0, -1)) && isWord(`s${head}`)) return false;
+  return words.every(
+    (part) =>
+      part.length > 3 &&
+      getFrequency(part) >= MIN_PRODUCTIVE_PART_FREQUENCY &&
+      !AFFIX_HOMOGRAPHS.has(part),
+  );
+}
+
+/** One of `affixations` that divides `word` elsewhere makes a compound doubtful: nigh|ties. */
+function findCompounds(word: string, affixations: Segmentation[]): Segmentation[] {
   return Array.from(word, (_, offset) => [word.slice(0, offset), word.slice(offset)])
     .filter(canFormCompound)
     .map((words) => ({
       kind: 'compound',
       words,
       boundary: words[0].length,
-      isProductive: words.every(
-        (part) => part.length > 3 && getFrequency(part) >= MIN_PRODUCTIVE_PART_FREQUENCY,
-      ),
+      isProductive:
+        isEvidentCompound(words) &&
+        affixations.every(({ boundary }) => boundary === words[0].length),
       composePhonemes: ([first, second]) => `${first} ${second.replace(/1/g, '2')}`,
     }));
 }
@@ -75,10 +91,12 @@ function sortByFrequency(segmentations: Segmentation[]): Segmentation[] {
 export function findSegmentations(word: string): Segmentation[] {
   if (UNDIVIDED_WORDS.has(word)) return [];
   const inflections = sortByFrequency(findInflections(word));
+  const prefixations = findPrefixations(word);
+  const compounds = findCompounds(word, [...inflections, ...prefixations]);
   return [
     ...inflections.sort((left, right) => Number(right.isProductive) - Number(left.isProductive)),
     ...findFusedAdverbs(word),
     ...sortByFrequency(findDerivations(word)),
-    ...sortByFrequency([...findPrefixations(word), ...findCompounds(word)]),
+    ...sortByFrequency([...prefixations, ...compounds]),
   ];
 }

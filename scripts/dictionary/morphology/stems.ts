@@ -6,6 +6,8 @@ export interface StemMatch {
 
 /** A one-syllable stem that ends in one vowel and one consonant doubles it: hopping, not hoping. */
 const DOUBLING_STEM = /^(?:[^aeiouy]*|y|s?qu)[aeiou][^aeiouwxyh]$/;
+/** Stems that take -es. Other two-letter words in o do not: foes is from foe. */
+const ES_STEM = /([sxz]|[cs]h|..o|^[dgn]o)$/;
 
 function findVowelSuffixStems(base: string, suffix: string): string[] {
   const stems = DOUBLING_STEM.test(base) && !base.endsWith('s') ? [] : [base];
@@ -24,7 +26,7 @@ export function findStems(word: string, suffix: string): StemMatch[] {
   const startsWithVowel = /^[aeiouy]/.test(suffix);
 
   const stems: string[] = [];
-  if (suffix === 'es') stems.push(...(/([sxzo]|[cs]h)$/.test(base) ? [base] : []));
+  if (suffix === 'es') stems.push(...(ES_STEM.test(base) ? [base] : []));
   else stems.push(...(startsWithVowel ? findVowelSuffixStems(base, suffix) : [base]));
   if (base.endsWith('i') && suffix !== 's')
     stems.push(`${base.slice(0, -1)}y`, `${base.slice(0, -1)}ey`);

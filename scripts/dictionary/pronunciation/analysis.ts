@@ -1,6 +1,6 @@
 import type { Segmentation } from '../morphology/types';
 import { countVowels, getComparisonKey, type Phonemes } from '../phonemes';
-import { isWordNetHeadword } from '../sources/wordNet';
+import { hasOtherSingular, isWordNetHeadword } from '../sources/wordNet';
 
 /** One pronunciation of a word, with the word parts that account for it. */
 export interface Analysis {
@@ -9,6 +9,8 @@ export interface Analysis {
   boundaries: number[];
   segmentation?: Segmentation;
 }
+
+const MIN_OVERRIDING_STEM_LENGTH = 3;
 
 /** Joins `parts`, which hold one analysis for each of the words of `segmentation`. */
 export function composeAnalysis(segmentation: Segmentation, parts: Analysis[]): Analysis {
@@ -48,7 +50,8 @@ function followsStem({ segmentation }: Analysis): boolean {
 /**
  * Returns true if `composition` is an inflection that should replace the `attested` sounds of
  * `word`. CMUdict often transcribes an inflection unlike its stem (mow, mowing), so the stem wins,
- * unless the word is a headword that is said differently (evening, wicked, number).
+ * unless the word is a headword that is said differently (evening, wicked, number) or only happens
+ * to be spelled like an inflection (his is not from hi, nor theses from these).
  */
 function overridesAttested(
   word: string,
@@ -56,6 +59,8 @@ function overridesAttested(
   { segmentation, phonemes }: Analysis,
 ): boolean {
   if (segmentation?.kind !== 'inflection' || !segmentation.isProductive) return false;
+  const [stem] = segmentation.words;
+  if (stem.length < MIN_OVERRIDING_STEM_LENGTH || hasOtherSingular(word, stem)) return false;
   return (
     !isWordNetHeadword(word) ||
     (/(ed|ing)$/.test(word) &&

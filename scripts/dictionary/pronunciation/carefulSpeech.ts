@@ -6,7 +6,9 @@ import type { PositionedUnit, WordStructure } from '../syllables/prepareUnits';
 /** Marks a restored vowel until it is known whether an R follows it. */
 const RESTORED_VOWEL = '@';
 const WEAK_VOWEL = /^[AI]H0$/;
-const SHORT_I_ENDING = /^e(ds?|s|ts?)$/;
+const SHORT_I_ENDING = /e(ds?|s|ts?|(?<=wome)n)$/;
+/** The endings of village, carriage, mileage, college and knowledge. */
+const SOFT_G_ENDING = /^(i?a|ea|ed?)g(e(?!n)|ing)/;
 const OPEN_PREFIX = /^(be|de|e|pre|re)$/;
 
 /**
@@ -46,7 +48,7 @@ function getCarefulSoundOfE(
   const isClosedPrefix =
     startsPart && /^e[mnx]$/.test(letters) && offset + letters.length < partEnd;
 
-  if (SHORT_I_ENDING.test(word.slice(unit.offset, partEnd))) return 'IH0';
+  if (SHORT_I_ENDING.exec(word.slice(0, partEnd))?.index === unit.offset) return 'IH0';
   if (startsPart && OPEN_PREFIX.test(letters)) return 'IY0';
   if (unit.offset === 0 || isClosedPrefix) return 'EH0';
   return unit === syllable.at(-1) || /^e([lmn]|ss)/.test(word.slice(unit.offset))
@@ -60,17 +62,15 @@ function getCarefulVowel(
   syllable: PositionedUnit[],
   structure: WordStructure,
 ): Phonemes {
+  if (syllable[0].offset > 0 && SOFT_G_ENDING.test(structure.word.slice(unit.offset))) return 'IH0';
   switch (unit.grapheme) {
-    case 'a':
-      return unit.offset > 0 && /^ag(e|ing)/.test(structure.word.slice(unit.offset))
-        ? 'IH0'
-        : 'AH0';
     case 'e':
       return getCarefulSoundOfE(unit, syllable, structure);
     case 'i':
     case 'y':
     case 'ui':
       return 'IH0';
+    case 'a':
     case 'o':
     case 'ou':
       return 'AH0';

@@ -4,7 +4,7 @@ import type { Phonemes } from '../phonemes';
 
 const TABLE_URL = new URL('../tables/enginePronunciations.generated.json', import.meta.url);
 
-/** Returns the pronunciations on which espeak-ng and flite agree, for words that CMUdict lacks. */
+/** Returns the accepted espeak-ng pronunciations of words that CMUdict lacks. */
 export function readEnginePronunciations(): Map<string, Phonemes> {
   return new Map(Object.entries(JSON.parse(readFileSync(TABLE_URL, 'utf8'))));
 }

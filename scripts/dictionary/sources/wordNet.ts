@@ -48,9 +48,22 @@ function loadExceptions(partOfSpeech: PartOfSpeech): Map<string, string> {
 
 const usageCountsByWord = readUsageCounts();
 const derivationLinks = readDerivationLinks();
+const singularsByPlural = loadExceptions('noun');
+const irregularFormTables = [
+  loadExceptions('verb'),
+  singularsByPlural,
+  loadExceptions('adjective'),
+];
 
-/** WordNet's irregular forms, each with its root. */
-export const IRREGULAR_FORMS = (['verb', 'noun', 'adjective'] as const).map(loadExceptions);
+/** Returns the verb, noun and adjective that WordNet lists `word` as an irregular form of. */
+export function getIrregularRoots(word: string): string[] {
+  return irregularFormTables.flatMap((rootsByForm) => rootsByForm.get(word) ?? []);
+}
+
+/** Returns true if `word` is the irregular plural of a noun other than `stem`. */
+export function hasOtherSingular(word: string, stem: string): boolean {
+  return (singularsByPlural.get(word) ?? stem) !== stem;
+}
 
 /** Returns, for each part of speech that `word` is a headword of, its count in a tagged corpus. */
 export function getUsageCounts(word: string): UsageCounts {

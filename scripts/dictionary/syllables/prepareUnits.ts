@@ -93,7 +93,7 @@ const splitDoubledR: UnitRule = (units, index, { boundaries }) => {
 function isDoubledConsonant(unit: PositionedUnit, previous: PositionedUnit): boolean {
   return unit.grapheme === 'sc'
     ? isFullShortVowel(previous)
-    : /^([^aeiou])\1|^cqu|^xc/.test(unit.grapheme);
+    : /^([^aeiou])\1|^(cqu|dj|xc)/.test(unit.grapheme);
 }
 
 /**

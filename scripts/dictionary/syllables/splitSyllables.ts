@@ -1,4 +1,5 @@
 import { hasVowelSound, joinGraphemes, listPhonemes } from '../../../src/lib/dictionary/soundUnits';
+import { isWord } from '../sources/vocabulary';
 import type { PositionedUnit, WordStructure } from './prepareUnits';
 import { isFullShortVowel, isLongVowelLetter } from './vowelLength';
 
@@ -13,12 +14,13 @@ interface Split {
 }
 
 const LEGAL_ONSET_SOUNDS =
-  /^((?!NG)\w*|[PBKGF] [LR]|(T|D|TH|SH) R|[KGST] W|S [PTK]( R)?|S P L|S K W)$/;
+  /^((?!NG)\w*|[PBKGF] [LR]|(T|D|TH|SH) R|[KGST] W|S [PTK]( R)?|S P L|S K W|N Y)$/;
 const CODA_ONLY_GRAPHEME = /^(ck|x|tch|dge?|mb)$/;
 /** Silent letters that go with the next vowel: mus|cle, shep|herd, lis|ten, an|swer. */
 const SILENT_ONSET_LETTER = /^[chtwu]$/;
 /** Units that hold a vowel sound and start their own syllable: na|tion, did|n't, rhyth|m. */
 const SYLLABIC_GRAPHEME = /^(tion|sion|cian|ture|n|m)$/;
+const CLOSED_PREFIX = /^([aeiou][^aeiou]+|dis|sub)$/;
 const TENSE_VOWEL = /(EY|IY|AY|OW|UW)\d$/;
 
 function canOccurInOnset({ grapheme, phoneme }: PositionedUnit): boolean {
@@ -51,6 +53,24 @@ function keepsLongVowelOpen(
   );
 }
 
+/**
+ * Returns true if a weak i (hos|pi|tal), or any weak vowel before the stress (ta|boo), leaves a
+ * consonant to the next syllable, unless it ends a word or a prefix (with|in, dis|ease).
+ */
+function keepsWeakVowelOpen(
+  { leftVowel, onset, rightVowel }: Split,
+  { word }: WordStructure,
+): boolean {
+  const head = word.slice(0, rightVowel.offset);
+  const endsWordPart = CLOSED_PREFIX.test(head) || (head.length > 3 && isWord(head, 35));
+  return (
+    !endsWordPart &&
+    leftVowel.phoneme.endsWith('0') &&
+    (leftVowel.grapheme === 'i' || rightVowel.phoneme.includes('1')) &&
+    listPhonemes(onset).length > 0
+  );
+}
+
 /** The preferences for a split, strongest first: each one outweighs all that follow it. */
 const SPLIT_PREFERENCES: ((split: Split, structure: WordStructure) => boolean)[] = [
   keepsLongVowelOpen,
@@ -59,8 +79,8 @@ const SPLIT_PREFERENCES: ((split: Split, structure: WordStructure) => boolean)[]
   hasLegalOnset,
   // Consonant-le: ta|ble, cas|tle.
   ({ onset, rightVowel }) => rightVowel.grapheme === 'le' && onset.length === 1,
-  // These spell their sound only with the vowel that follows: spe|cial, li|quid.
-  ({ onset }) => /^(s?[cstg]i|s?qu)$/.test(joinGraphemes(onset)),
+  // These spell their sound only with the vowel that follows: spe|cial, pi|geon, li|quid.
+  ({ onset }) => /^(s?[cstg]i|s?qu)$/.test(joinGraphemes(onset)) || onset[0]?.grapheme === 'ge',
   // A stressed short vowel needs a closed syllable: rob|in.
   (split, { hyphenationPoints }) =>
     isFullShortVowel(split.leftVowel) &&
@@ -70,6 +90,7 @@ const SPLIT_PREFERENCES: ((split: Split, structure: WordStructure) => boolean)[]
     leftVowel.grapheme.length === 1 &&
     TENSE_VOWEL.test(leftVowel.phoneme) &&
     listPhonemes(coda).length === 0,
+  keepsWeakVowelOpen,
   ({ offset }, { hyphenationPoints }) => hyphenationPoints.includes(offset),
   // A vowel keeps the s of a cluster, unless it ends a prefix: maj|es|ty, but re|spond.
   ({ coda, onset, leftVowel, rightVowel }) =>

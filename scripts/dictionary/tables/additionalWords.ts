@@ -21,5 +21,7 @@ export const ADDITIONAL_WORDS = splitWords(`
   schoolbag schoolbags seahorse seahorses sleepover sleepovers snacktime snuggly spiderweb
   spiderwebs storytime superpowers treehouse treehouses waterhole waterholes
 
-  dinos scootered scootering splished splishing vroomed vrooming wibbled wibbly
+  besties clownfish digraphs dinos glugged glugging glugs graphemes ichthyosaurs megalodons
+  minibeasts plesiosaurs pterosaurs sauropods scootered scootering splished splishing trigraphs
+  vroomed vrooming wibbled wibbly yoghurts
 `);

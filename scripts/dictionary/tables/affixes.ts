@@ -37,7 +37,15 @@ export const SHORT_COMPOUND_HEADS = new Set(
   splitWords('age air all arm egg end eye off oil on one out up use'),
 );
 
-/** Final parts of compounds that lose their full vowel: postman, strawberry. */
+/** Words that form a compound with any noun, however short. */
+export const FREE_COMPOUND_HEADS = new Set(splitWords('holder keeper maker owner wear worker'));
+
+/** Words that more often spell an affix than a part of a compound: mace|rate, intro|version. */
+export const AFFIX_HOMOGRAPHS = new Set(
+  splitWords('ability able ally condo diction faction idly intro rate ration rite scent stress'),
+);
+
+/** Final parts of compounds that lose their full vowel: postman, woodland. */
 export const REDUCED_COMPOUND_HEADS = new Map(
   splitRows('land L AH0 N D, man M AH0 N, men M AH0 N'),
 );
@@ -45,9 +53,13 @@ export const REDUCED_COMPOUND_HEADS = new Map(
 /** Words that have the spelling and the sounds of two parts, but are not made of them. */
 export const UNDIVIDED_WORDS = new Set(
   splitWords(`
-  antagonise antagonize antelope bootstrap cartridge castrate catsup computerise cooper counter
-  forty idealist impend implicit implore impunity injury partridge portend portray template
-  thermostat vigilante
+  analcite antagonise antagonize antelope antithesis archespore archimage auramine berylline
+  bootstrap burger cachepot cartridge castrate catsup chiliarch chinaware choregraphic computerise
+  concertante cooper counter divagate firedrake forbiddance forty halfpence handicap herbaria
+  idealist impend implicit implode implore importunity impunity injury intonational metropolitical
+  monophony oceanaria palsgrave pantheist partridge pitapat plangent portend portray prefectoral
+  radiometer rampant sagacity sagamore scandent sidereal soupcon spathose stranger template tender
+  thermostat threepence tourbillion urgent vigilante
 `),
 );
 

@@ -23,16 +23,16 @@ export const TAUGHT_CORRESPONDENCES: CorrespondenceTable = {
   nn: ['N'], pp: ['P'], rr: ['R'], ss: ['S'], tt: ['T'], vv: ['V'], zz: ['Z'], 'ss(?=u)': ['SH'],
 
   // Consonant digraphs and trigraphs.
-  ch: ['CH', 'K', 'SH'], ck: ['K'], dge: ['JH'], dg: ['JH'], ng: ['NG'], ph: ['F'], qu: ['K W'],
-  sh: ['SH'], tch: ['CH'], th: ['TH', 'DH'], wh: ['W'], gh: ['G', 'F'], kn: ['N'], wr: ['R'],
-  rh: ['R'], 'sc(?=[eiy])': ['S'], 'xc(?=[eiy])': ['K S'], cqu: ['K W'], 'gu(?=[aeiy])': ['G'],
-  '(?<=^)gn': ['N'], '(?<=^)ps': ['S'], [`gn${STEM_END}`]: ['N'], [`mn${STEM_END}`]: ['M'],
-  mb: ['M'], 'gue(?!d)': ['G'], 'que(?!d)': ['K'],
+  ch: ['CH', 'K', 'SH'], ck: ['K'], dge: ['JH'], dg: ['JH'], dj: ['JH'], ng: ['NG'], ph: ['F'],
+  qu: ['K W'], sh: ['SH'], tch: ['CH'], th: ['TH', 'DH'], wh: ['W'], gh: ['G', 'F'], kn: ['N'],
+  wr: ['R'], rh: ['R'], 'sc(?=[eiy])': ['S'], 'xc(?=[eiy])': ['K S'], cqu: ['K W'],
+  'gu(?=[aeiy])': ['G'], '(?<=^)gn': ['N'], '(?<=^)ps': ['S'], [`gn${STEM_END}`]: ['N'],
+  [`mn${STEM_END}`]: ['M'], mb: ['M'], 'gue(?!d)': ['G'], 'que(?!d)': ['K'],
 
   // Single vowels.
   a: ['AE', 'EY', 'AA'], e: ['EH', 'IY'], i: ['IH', 'AY', 'IY'], o: ['AA', 'OW', 'AO'],
   u: ['AH', 'UW', 'Y UW', 'UH', 'Y UH', 'Y AH0'], y: ['Y', 'IY', 'AY', 'IH'], 'a(?=l)': ['AO'],
-  '(?<=w|qu)a': ['AO'], 'a(?=rr)': ['EH'],
+  '(?<=w|qu)a': ['AO'],
 
   // Vowel teams.
   ai: ['EY'], ay: ['EY'], au: ['AO'], aw: ['AO'], augh: ['AO'], ea: ['IY', 'EH', 'EY'], ee: ['IY'],
@@ -45,11 +45,11 @@ export const TAUGHT_CORRESPONDENCES: CorrespondenceTable = {
   'ar(?!r)': ['AA R', 'EH R', 'ER0'], '(?<=w|wh|qu)ar(?!r)': ['AO R'], 'er(?!r)': ['ER'],
   'er(?=[aeiouy])': ['EH R', 'IH R'], 'ir(?!r)': ['ER'], yr: ['ER'], 'or(?!r)': ['AO R', 'ER'],
   'ur(?!r)': ['ER', 'UH R', 'Y UH R', 'Y ER'], err: ['ER'], irr: ['ER'], urr: ['ER'],
-  '(?<=w)orr': ['ER'], arr: ['AA R'], '(?<=w|qu)arr': ['AO R'], orr: ['AO R'], air: ['EH R'],
-  'are(?!i)': ['EH R'], ear: ['IH R', 'EH R', 'ER'], eer: ['IH R'], ere: ['IH R'], ier: ['IH R'],
-  oar: ['AO R'], oor: ['AO R', 'UH R'], 'ore(?!i)': ['AO R'], our: ['AO R', 'AW R', 'UH R', 'ER'],
-  'ure(?!au)': ['Y UH R', 'UH R', 'Y ER'], '(?<!m)ure': ['ER'], eur: ['UH R', 'Y UH R'],
-  '(?<=[bcghtv])re': ['ER0'],
+  '(?<=w)orr': ['ER'], arr: ['AA R', 'EH R'], '(?<=w|qu)arr': ['AO R'], orr: ['AO R'],
+  air: ['EH R'], 'are(?!i)': ['EH R'], ear: ['IH R', 'EH R', 'ER'], eer: ['IH R'], ere: ['IH R'],
+  ier: ['IH R'], oar: ['AO R'], oor: ['AO R', 'UH R'], 'ore(?!i)': ['AO R'],
+  our: ['AO R', 'AW R', 'UH R', 'ER'], 'ure(?!au)': ['Y UH R', 'UH R', 'Y ER'], '(?<!m)ure': ['ER'],
+  eur: ['UH R', 'Y UH R'], '(?<=[bcghtv])re': ['ER0'],
 
   // Endings.
   '(?<=[^aeiou])le': ['AH0 L'], '(?<=..)ed(?=$|ly|ness)': ['D', 'T'],
@@ -67,20 +67,20 @@ export const TAUGHT_CORRESPONDENCES: CorrespondenceTable = {
 // prettier-ignore
 export const IRREGULAR_CORRESPONDENCES: CorrespondenceTable = {
   c: ['CH', 'SH'], cc: ['CH'], cch: ['K'], cht: ['T'], pph: ['F'], 'ce(?=[ao])': ['SH'],
-  ch: ['HH', 'JH'], cqu: ['K'], cz: ['CH', 'Z'], 'd(?=[ie])': ['JH'], 'di(?=[ae])': ['JH'],
-  '(?<=e)d': ['T'], '(?<=o)f': ['V'], g: ['ZH'], gn: ['N', 'N Y'], j: ['HH', 'Y', 'ZH'], kh: ['K'],
-  ll: ['Y'], 'n(?=[aeo])': ['N Y'], ngue: ['NG'], ph: ['V'], '(?<=^)pn': ['N'], '(?<=^)pt': ['T'],
-  qu: ['K'], rrh: ['R'], s: ['SH', 'ZH'], ssh: ['SH'], sc: ['SH'], sch: ['SH'], ss: ['Z', 'SH'],
-  't(?=[ie])': ['SH', 'CH'], th: ['T', 'CH'], gh: ['P'], dh: ['D'], 'ci(?=[ao])': ['CH'],
-  '(?<=t)l(?=s?$)': ['AH0 L'], '(?<=^[bg])rr': ['ER'], rrr: ['ER'], mmm: ['M'], zzz: ['Z'],
-  shh: ['SH'], shhh: ['SH'], tth: ['TH'], 'ti(?=[ao])': ['CH', 'ZH'], 'te(?=o)': ['CH'], w: ['V'],
-  wh: ['HH'], x: ['Z', 'K SH', 'G ZH'], z: ['S', 'ZH', 'T S'], zz: ['T S'],
-  '(?<=[chtv])r(?=ing)': ['ER0'], '(?<=^)m(?=c)': ['M AH0'], 'n(?=dk)': ['NG'],
+  'se(?=ou)': ['SH'], ch: ['HH', 'JH'], cqu: ['K'], cz: ['CH', 'Z'], 'd(?=[ie])': ['JH'],
+  'di(?=[ae])': ['JH'], '(?<=e)d': ['T'], '(?<=o)f': ['V'], g: ['ZH'], gn: ['N', 'N Y'],
+  j: ['HH', 'Y', 'ZH'], kh: ['K'], ll: ['Y'], 'n(?=[aeo])': ['N Y'], ngue: ['NG'], ph: ['V'],
+  '(?<=^)pn': ['N'], '(?<=^)pt': ['T'], qu: ['K'], rrh: ['R'], s: ['SH', 'ZH'], ssh: ['SH'],
+  sc: ['SH'], sch: ['SH'], ss: ['Z', 'SH'], 't(?=[ie])': ['SH', 'CH'], th: ['T', 'CH'], gh: ['P'],
+  dh: ['D'], 'ci(?=[ao])': ['CH'], '(?<=t)l(?=s?$)': ['AH0 L'], '(?<=^[bg])rr': ['ER'], rrr: ['ER'],
+  mmm: ['M'], zzz: ['Z'], shh: ['SH'], shhh: ['SH'], tth: ['TH'], 'ti(?=[ao])': ['CH', 'ZH'],
+  'te(?=o)': ['CH'], w: ['V'], wh: ['HH'], x: ['Z', 'K SH', 'G ZH'], z: ['S', 'ZH', 'T S'],
+  zz: ['T S'], '(?<=[chtv])r(?=ing)': ['ER0'], '(?<=^)m(?=c)': ['M AH0'], 'n(?=dk)': ['NG'],
   '(?<=eigh)th': ['T TH'],
 
   aa: ['AA'], ahhh: ['AA'], eee: ['IY'], oooh: ['UW'], aoh: ['OW'], aow: ['AW'],
   ae: ['IY', 'EY', 'EH', 'AY'], aer: ['EH R'], ai: ['EH', 'AY', 'AE'], aigh: ['EY'],
-  ao: ['AW', 'EY'], au: ['AE', 'OW', 'AW', 'EY'], awe: ['AO'], ay: ['EH', 'AY', 'IY'],
+  ao: ['AW', 'EY'], au: ['AE', 'OW', 'AW', 'EY'], awe: ['AO'], aww: ['AO'], ay: ['EH', 'AY', 'IY'],
   aye: ['AY', 'EY'], ea: ['IH'], eau: ['OW', 'Y UW'], ee: ['IH', 'EY'], eh: ['EH', 'EY'],
   ei: ['AY', 'EH', 'IH'], eigh: ['AY', 'IY'], eo: ['IY', 'EH'], 'et(?=$|s$|ed$|ing$)': ['EY'],
   eu: ['OY'], ew: ['OW'], ewe: ['Y UW'], ey: ['AY', 'EH'], eah: ['AE'], eye: ['AY'],
@@ -101,9 +101,8 @@ export const IRREGULAR_CORRESPONDENCES: CorrespondenceTable = {
 // prettier-ignore
 export const SILENT_LETTERS = [
   '(?<=[^aeiou]|[gq]u)e', '(?<=[ao])l(?=[kmfv])', '(?<=[sf])t(?=en|l|m|n)', 'b(?=t)',
-  '(?<=^|[abdegioprux])h',
-  '(?<=i)s(?=l)', '(?<=[st])w(?=o|er)', 'g(?=[mn])', '(?<=[iu])gh', 'p(?=[bst])',
-  'd(?=j)', '(?<=n)d(?=[kns])', '(?<=s)c(?=l)',
+  '(?<=^|[abdegioprux])h', '(?<=i)s(?=l)', '(?<=[st])w(?=o|er)', 'g(?=[mn])', '(?<=[iu])gh',
+  'p(?=[bst])', '(?<=n)d(?=[kns])', '(?<=s)c(?=l)',
 ];
 
 /**
@@ -122,13 +121,13 @@ export const TRANSCRIPTION_VARIANTS: Record<string, Record<string, string>> = {
   ear: { 'IY R': 'IH R' }, eer: { 'IY R': 'IH R' }, ere: { 'IY R': 'IH R' },
   ier: { 'IY R': 'IH R' }, oor: { 'UW R': 'UH R' }, ure: { 'UW R': 'UH R', 'Y UW R': 'Y UH R' },
   our: { 'AW ER0': 'AW R', 'UW R': 'UH R' }, ore: { 'OW R': 'AO R' },
-  '(?<=[iy])r(?=e|ing|y|abl|s?$)': { ER0: 'R' }, 'a(?=rr[aeiouy])': { EH: 'AE' },
+  '(?<=[iy])r(?=e|ing|y|abl|s?$)': { ER0: 'R' }, er: { 'AH0 R': 'ER' },
   'ar(?=[aeiouy])': { 'AE R': 'EH R' }, '(?<=over|under|nter)r': { '': 'R' }, err: { 'ER R': 'ER' },
-  'arr(?=[aeiouy])': { ER0: 'ER' }, 'orr(?=[aeiouy])': { ER0: 'ER' },
+  'arr(?=[aeiouy])': { ER0: 'ER', 'AE R': 'EH R' }, 'orr(?=[aeiouy])': { ER0: 'ER' },
 
   // Weak vowels that are given a secondary stress.
-  a: { AH2: 'AH0' }, e: { AH2: 'AH0', IH2: 'IH0' }, i: { AH2: 'IH0' }, 'o(?=ns?$)': { AH2: 'AH0' },
-  'u(?=le)': { UH: 'UW' }, 'a(?=s?$)': { AA0: 'AH0' },
+  '(?<!wh)a': { AH2: 'AH0' }, e: { AH2: 'AH0', IH2: 'IH0' }, i: { AH2: 'IH0' },
+  '(?<![dp]s)o(?=ns?$)': { AH2: 'AH0' }, 'u(?=le)': { UH: 'UW' }, 'a(?=s?$)': { AA0: 'AH0' },
   '(?<=d|th)u(?!le)': { UH0: 'AH0' },
 
   // Sounds that come and go with the speed of speech.
@@ -136,10 +135,10 @@ export const TRANSCRIPTION_VARIANTS: Record<string, Record<string, string>> = {
   'u(?=[aeio])': {
     'AH0 W': 'UW', 'UW W': 'UW', 'Y AH0 W': 'Y UW', 'Y UW W': 'Y UW', 'Y AH0': 'Y UW',
   },
-  '(?<=e)y(?=o)': { '': 'Y' }, 
+  '(?<=e)y(?=o)': { '': 'Y' }, 'ie(?=[sd]$)': { IH0: 'IY' },
   '(?<=[bcdfgkpstz])l(?=ing|er|est|y)': { 'AH0 L': 'L' },
   '(?<=.[^r])ed(?=$|ly|ness)': { 'AH0 D': 'IH D' }, "n(?='t)": { 'IH0 N': 'AH N' },
-  "(?<=')d": { 'AH0 D': 'IH D' }, tion: { 'SH IH0 N': 'SH AH N' },
+  "(?<=')d": { 'AH0 D': 'IH D' }, tion: { 'SH IH0 N': 'SH AH N', 'SH N': 'SH AH N' },
   '(?<=n)sion': { 'CH AH0 N': 'SH AH N' }, '(?<=n)tion': { 'CH AH0 N': 'SH AH N' },
   '(?<=n)ti(?=[aeo])': { CH: 'SH' }, '(?<=n)ci(?=[ae])': { CH: 'SH' }, 'i(?=ng)': { IY: 'IH' },
   '(?<=d)ay(?=s?$)': { IY0: 'EY' },

@@ -19,13 +19,33 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ['AO1 L T ER0 N AH0 T', 'on alternate days'],
     ['AO1 L T ER0 N EY2 T', 'day and night alternate'],
   ],
+  analyses: [
+    ['AE1 N AH0 L AY2 Z IH0 Z', 'she analyses the clues'],
+    ['AH0 N AE1 L IH0 S IY2 Z', 'two analyses of the soil'],
+  ],
+  appropriate: [
+    ['AH0 P R OW1 P R IY0 AH0 T', 'appropriate clothes for rain'],
+    ['AH0 P R OW1 P R IY0 EY2 T', 'kings appropriate the land'],
+  ],
+  approximate: [
+    ['AH0 P R AA1 K S IH0 M AH0 T', 'an approximate answer'],
+    ['AH0 P R AA1 K S IH0 M EY2 T', 'approximate the length'],
+  ],
   associate: [
     ['AH0 S OW1 S IY0 EY2 T', 'we associate snow with winter', 'she associates red with roses'],
     ['AH0 S OW1 S IY0 AH0 T', 'an associate at work', 'his associates at work'],
   ],
+  attribute: [
+    ['AE1 T R IH0 B Y UW2 T', 'size is one attribute', 'the attributes of a shape'],
+    ['AH0 T R IH1 B Y UW0 T', 'I attribute it to luck', 'she attributes it to luck'],
+  ],
   axes: [
     ['AE1 K S IH0 Z', 'axes chop wood'],
     ['AE1 K S IY2 Z', 'the axes of a graph'],
+  ],
+  bases: [
+    ['B EY1 S IH0 Z', 'run round the bases'],
+    ['B EY1 S IY2 Z', 'the bases of two ideas'],
   ],
   bass: [
     ['B EY1 S', 'a bass drum', 'two double basses'],
@@ -105,6 +125,10 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ['K R UH1 K IH0 D', 'a crooked path'],
     ['K R UH1 K T', 'she crooked her finger'],
   ],
+  delegate: [
+    ['D EH1 L AH0 G AH0 T', 'our class delegate', 'the delegates met'],
+    ['D EH1 L AH0 G EY2 T', 'delegate the job', 'she delegates the job'],
+  ],
   deliberate: [
     ['D IH0 L IH1 B ER0 AH0 T', 'a deliberate push'],
     ['D IH0 L IH1 B ER0 EY2 T', 'the judges deliberate'],
@@ -169,6 +193,14 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ['M IH1 N IH0 T', 'wait a minute'],
     ['M AY0 N UW1 T', 'a minute speck of dust'],
   ],
+  misread: [
+    ['M IH0 S R IY1 D', 'do not misread the sign'],
+    ['M IH0 S R EH1 D', 'I misread it yesterday'],
+  ],
+  misuse: [
+    ['M IH0 S Y UW1 Z', 'do not misuse the tools'],
+    ['M IH0 S Y UW1 S', 'a misuse of time'],
+  ],
   moderate: [
     ['M AA1 D ER0 AH0 T', 'a moderate wind'],
     ['M AA1 D ER0 EY2 T', 'moderate your voice'],
@@ -209,6 +241,10 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ['P R AA1 JH EH2 K T', 'a school project', 'our school projects'],
     ['P R AH0 JH EH1 K T', 'project your voice', 'it projects a picture'],
   ],
+  proofread: [
+    ['P R UW1 F R IY2 D', 'proofread your story'],
+    ['P R UW1 F R EH2 D', 'I proofread it yesterday'],
+  ],
   protest: [
     ['P R OW1 T EH2 S T', 'a noisy protest', 'noisy protests'],
     ['P R AH0 T EH1 S T', 'I must protest', 'he protests loudly'],
@@ -233,13 +269,21 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ['R IH0 F Y UW1 Z', 'I refuse to go'],
     ['R EH1 F Y UW2 S', 'a bin full of refuse'],
   ],
+  reread: [
+    ['R IY0 R IY1 D', 'reread the sentence'],
+    ['R IY0 R EH1 D', 'I reread it yesterday'],
+  ],
+  resent: [
+    ['R IH0 Z EH1 N T', 'I resent being teased'],
+    ['R IY0 S EH1 N T', 'she resent the letter'],
+  ],
   resume: [
     ['R IH0 Z UW1 M', 'resume the game'],
     ['R EH1 Z AH0 M EY2', 'a resume for a job'],
   ],
-  reread: [
-    ['R IY0 R IY1 D', 'reread the sentence'],
-    ['R IY0 R EH1 D', 'I reread it yesterday'],
+  reuse: [
+    ['R IY0 Y UW1 Z', 'reuse your bag'],
+    ['R IY0 Y UW1 S', 'save it for reuse'],
   ],
   row: [
     ['R OW1', 'row the boat', 'rows of seats', 'we rowed the boat', 'rowing a boat'],
@@ -252,8 +296,8 @@ export const HETERONYMS: Record<string, [phonemes: string, ...examplePhrases: st
     ],
   ],
   separate: [
-    ['S EH1 P ER0 AH0 T', 'in separate rooms'],
-    ['S EH1 P ER0 EY2 T', 'separate the colours'],
+    ['S EH1 P ER0 AH0 T', 'in separate rooms', 'tops and skirts are separates'],
+    ['S EH1 P ER0 EY2 T', 'separate the colours', '*a fence separates us'],
   ],
   sewer: [
     ['S UW1 ER0', 'a smelly sewer', 'smelly sewers'],

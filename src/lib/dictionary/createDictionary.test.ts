@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import * as assets from '../../../assets/dictionary';
+import * as speechAssets from '../../../assets/speech';
 import { describeEntry } from '../../../bench/dictionary/describeEntry';
 import { createDictionary } from './createDictionary';
 
@@ -104,6 +105,12 @@ describe('findEntries', () => {
     expect(await flakyDictionary.findEntries('cat')).toHaveLength(1);
   });
 
+  test('rejects when the speech texts fail to load, and loads them on the next call', async () => {
+    vi.spyOn(speechAssets.shardLoaders, 'ay').mockRejectedValueOnce(new Error('offline'));
+    await expect(dictionary.findEntries('wide')).rejects.toThrow('offline');
+    expect(await dictionary.findEntries('wide')).toMatchObject([{ syllableSpeechTexts: ['wide'] }]);
+  });
+
   test('returns only entries whose syllables make their word, for any input', async () => {
     const text = fc.string({ unit: fc.constantFrom(..."aeist'’- .É") });
     await fc.assert(
@@ -127,6 +134,9 @@ describe('suggestWords', () => {
     ['skool', 'school'],
     ['sed', 'said'],
     ['becuz', 'because'],
+    ['crismas', 'Christmas'],
+    ['jiraf', 'giraffe'],
+    ['sumthing', 'something'],
     ['hopeing', 'hoping'],
     ['Whaaaat', 'what'],
     ['goooood', 'good'],

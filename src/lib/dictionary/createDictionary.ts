@@ -37,6 +37,14 @@ export function createDictionary(assets = bundledAssets): Dictionary {
     return searchShard(shardsByLetter[letter], key);
   }
 
+  async function loadSuggester(): Promise<Suggester> {
+    const [words, soundKeys] = await Promise.all([
+      assets.loadCommonWords(),
+      assets.loadSoundKeys(),
+    ]);
+    return createSuggester({ words: words.default, soundKeys: soundKeys.default });
+  }
+
   return {
     async findEntries(input) {
       const key = normalizeWord(input);
@@ -47,7 +55,7 @@ export function createDictionary(assets = bundledAssets): Dictionary {
     async suggestWords(input) {
       const key = normalizeWord(input);
       if (!isSearchable(key)) return [];
-      suggester ??= createSuggester((await assets.loadCommonWords()).default);
+      suggester ??= await loadSuggester();
       return suggester(key);
     },
   };

@@ -3,11 +3,15 @@ import { spache } from 'spache';
 import { describe, expect, test } from 'vitest';
 
 import { loadCommonWords } from '../../../assets/dictionary';
+import { stripStress } from '../../../scripts/dictionary/phonemes';
+import { getTablePronunciations } from '../../../scripts/dictionary/pronunciation/attestedPronunciations';
+import { getCmudictVariants } from '../../../scripts/dictionary/sources/cmudict';
 import { loadScowlWords } from '../../../scripts/dictionary/sources/scowl';
 import {
   EXCLUDED_LEMMAS,
   EXCLUDED_WORD_PATTERN,
 } from '../../../scripts/dictionary/tables/exclusions';
+import { normalizePronunciation } from '../../../scripts/speech-texts/checkReadings';
 import { isVowelPhoneme, SOUNDS } from '../phonics/phonemes';
 import { createDictionary } from './createDictionary';
 import { normalizeWord } from './normalizeWord';
@@ -90,6 +94,17 @@ test('at least 50 root words have two readings that differ in sound and example 
   expect(entries.filter((entry) => entry.examplePhrase)).toHaveLength(pairs.length * 2);
 });
 
+test('the commonest one-syllable words have sounds that CMUdict or a table attests', async () => {
+  const commonWords = new Set((await loadCommonWords()).default.slice(0, 2000));
+  const getKey = (phonemes) => normalizePronunciation(stripStress(phonemes)).replace('AO', 'AA');
+  const isAttested = ({ word, units }) =>
+    [...getCmudictVariants(word.toLowerCase()), ...getTablePronunciations(word.toLowerCase())]
+      .map(getKey)
+      .includes(getKey(listPhonemes(units[0]).join(' ')));
+  const isChecked = ({ word, units }) => units.length === 1 && commonWords.has(word);
+  expect(findViolations((entry) => !isChecked(entry) || isAttested(entry))).toEqual([]);
+});
+
 test('every word of the Dale-Chall and Spache lists is found', async () => {
   const dictionary = createDictionary();
   for (const word of [...daleChall, ...spache].filter((listedWord) => !tiers.has(listedWord))) {
@@ -124,7 +139,7 @@ describe('suitability for children', () => {
   test('suggestions are entries, and leave out words that are only fit to be looked up', async () => {
     const commonWords = (await loadCommonWords()).default;
     expect(commonWords.filter((word) => !words.has(word))).toEqual([]);
-    for (const word of ['ass', 'cocks', 'sexy', 'damned']) {
+    for (const word of ['ass', 'cocks', 'sexy', 'damned', 'harlot', 'genitalia', 'molester']) {
       expect(words.has(word)).toBe(true);
       expect(commonWords).not.toContain(word);
     }
