@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-// These tests need speech engines, Praat and Chromium; docs/speech.md lists the packages.
+// These tests need speech engines, Praat and Chromium; see docs/dictionary-and-speech.md.
 export default defineConfig({
   test: {
     include: ['test/speech/**/*.test.ts'],
