@@ -1,9 +1,9 @@
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, useContext } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette } from '../design/colors';
 import { usePalette } from '../hooks/usePalette';
-import { type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
+import { AudienceContext, type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
 import { breakLigatures } from '../lib/word-layout/ligatures';
 
 export interface AppTextProps extends TextProps, TextStyleOptions {
@@ -34,6 +34,7 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactNode {
+  const contextAudience = useContext(AudienceContext);
   const palette = usePalette();
   const textStyle = useTextStyle({ variant, size, isBold, audience, maxScale });
   return (
@@ -48,7 +49,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {separateLetters(children)}
+      {(audience ?? contextAudience) === 'child' ? separateLetters(children) : children}
     </Text>
   );
 }
