@@ -6,7 +6,8 @@ import type { PositionedUnit, WordStructure } from '../syllables/prepareUnits';
 /** Marks a restored vowel until it is known whether an R follows it. */
 const RESTORED_VOWEL = '@';
 const WEAK_VOWEL = /^[AI]H0$/;
-const SHORT_I_ENDING = /e(ds?|s|ts?|(?<=wome)n)$/;
+/** The endings of wanted, pocket, boxes and women. */
+const SHORT_I_ENDING = /(e[dt]s?|(?<=[cghsxz])es|(?<=wom)en)$/;
 /** The endings of village, carriage, mileage, college and knowledge. */
 const SOFT_G_ENDING = /^(i?a|ea|ed?)g(e(?!n)|ing)/;
 const OPEN_PREFIX = /^(be|de|e|pre|re)$/;

@@ -243,6 +243,8 @@ export const ADDITIONAL_PRONUNCIATIONS = new Map(
   flyswatter F L AY1 S W AA2 T ER0
   fo F OW1
   fogey F OW1 G IY0
+  fontanel F AA2 N T AH0 N EH1 L
+  fontanelle F AA2 N T AH0 N EH1 L
   forestation F AO2 R AH0 S T EY1 SH AH0 N
   forsooth F AO2 R S UW1 TH
   forwent F AO2 R W EH1 N T

@@ -132,6 +132,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   dopamine D OW1 P AH0 M IY2 N
   dos D UW1 Z
   dossier D AO1 S IY0 EY2
+  dost D AH1 S T
   doth D AH1 TH
   earring IH1 R R IH0 NG
   echinacea EH2 K IH0 N EY1 SH AH0
@@ -165,6 +166,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   financial F AY2 N AE1 N SH AH0 L
   flaccid F L AE1 K S IH0 D
   florist F L AO1 R IH0 S T
+  forgone F AO2 R G AO1 N
   freda F R IY1 D AH0
   frisco F R IH1 S K OW0
   fundraiser F AH1 N D R EY2 Z ER0
@@ -259,6 +261,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   mam M AE1 M
   marcie M AA1 R S IY0
   mascot M AE1 S K AA2 T
+  matured M AH0 CH UH1 R D
   mauve M OW1 V
   medieval M IY2 D IY1 V AH0 L
   medina M AH0 D IY1 N AH0
@@ -277,6 +280,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   montreal M AA2 N T R IY0 AO1 L
   mortification M AO2 R T IH0 F IH0 K EY1 SH AH0 N
   muhammad M UW2 HH AA1 M AH0 D
+  mural M Y UH1 R AH0 L
   nacho N AA1 CH OW0
   nadia N AA1 D IY0 AH0
   naively N AY2 IY1 V L IY0
@@ -317,6 +321,7 @@ export const CORRECTED_PRONUNCIATIONS = new Map(
   pokemon P OW1 K EY2 M AA2 N
   policewomen P AH0 L IY1 S W IH2 M IH0 N
   ponce P AA1 N S
+  posses P AA1 S IY0 Z
   posterior P AA2 S T IH1 R IY0 ER0
   prayer P R EH1 R
   prelude P R EH1 L Y UW2 D

@@ -113,7 +113,8 @@ export const SILENT_LETTERS = [
 export const TRANSCRIPTION_VARIANTS: Record<string, Record<string, string>> = {
   // Cot and caught: o is AO only where General American has it (off, moss, moth, long, dog).
   au: { AA: 'AO' }, aw: { AA: 'AO' }, awe: { AA: 'AO' }, augh: { AA: 'AO' }, ough: { AA: 'AO' },
-  'a(?=ll(s|ed|ing)?$|lt|lk)': { AA: 'AO' }, '(?<=w|qu)a(?=[nsd]|tc|ll[ao]|llet)': { AO: 'AA' },
+  'a(?=ll(s|ed|en|ing)?$|lt|lk)': { AA: 'AO' },
+  '(?<=w|qu)a(?=[nsd]|tc|ll[ao]|llet)': { AO: 'AA' },
   'o(?![rfs]|th|n[ge]|(?<=do)g)': { AO: 'AA' },
   'o(?=ff|ft|(ng|ss|st|th)(e?s|ed|ing)?$)': { AA: 'AO' },
 

@@ -70,6 +70,7 @@ describe('phonemes', () => {
   test.each([
     ['function words', 'and AE N D, in IH N, was W AA Z, a AH, the DH AH'],
     ['false plurals', 'his HH IH Z, has HH AE Z, theses TH IY S IY Z, hearses HH ER S IH Z'],
+    ['forms that keep the vowel of the root', 'fallen F AO L AH N, genres ZH AA N R AH Z'],
     ['forms of one reading', 'closer K L OW S ER, closing K L OW Z IH NG, reused R IY Y UW Z D'],
     ['open prefixes', 'replied R IY P L AY D, beyond B IY Y AA N D, enough IY N AH F'],
     ['weak i and e', 'rabbit R AE B IH T, pocket P AA K IH T, boxes B AA K S IH Z'],
