@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   },
   value: {
     flexGrow: 1,
-    minWidth: '60%',
+    minWidth: '55%',
     maxWidth: '100%',
     minHeight: controlSizes.minTarget,
     flexDirection: 'row',

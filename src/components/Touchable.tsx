@@ -49,10 +49,11 @@ export function Touchable({
   const shouldScale = !useReducedMotion() && feedback === 'scale';
   const enabledOpacity = isPressed && !shouldScale ? PRESSED_OPACITY : 1;
 
-  function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    const { pageX: x, pageY: y } = nativeEvent;
-    // A press from a keyboard or a screen reader has no position.
-    if (!isRepeatable && x > 0) setRecentPress({ x, y });
+  // A press from a keyboard or a screen reader has no position, or no `nativeEvent` at all.
+  function handlePress({ nativeEvent }: Partial<GestureResponderEvent>): void {
+    if (!isRepeatable && nativeEvent?.pageX) {
+      setRecentPress({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+    }
     playPressHaptic();
     onPress();
   }

@@ -108,7 +108,7 @@ for (const exit of ['Close', 'browser Back']) {
   });
 }
 
-test('the avatar returns to a picker that holds a class of 35', async ({ page }) => {
+test('the avatar returns to a picker that holds a class of 35, which Settings lists last', async ({ page }) => {
   await seedRecords(page, ({ database }) => {
     for (let index = 1; index <= 35; index++) addTestProfile(database, { name: `Reader ${index}` });
   });
@@ -116,6 +116,8 @@ test('the avatar returns to a picker that holds a class of 35', async ({ page })
   await tapButton(page, 'Change reader');
   await tapButton(page, 'Reader 35');
   await expect(page.getByRole('heading', { name: 'Hello, Reader 35' })).toBeVisible();
+  await openSettings(page);
+  await expect(getButton(page, 'Reports')).toBeInViewport();
 });
 
 test('deleting another profile stays in Settings, and deleting the active one opens the picker', async ({

@@ -4,7 +4,7 @@ import { expectNoAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton, openSettings, tapButton, tapTab } from './support/navigation';
 import { openTypeScreen, startOnTypeScreen } from './support/soundOut';
-import { getElementCenter, openTouchscreen } from './support/touch';
+import { getElementBox, getElementCenter, openTouchscreen } from './support/touch';
 
 async function readKeyLetters(page: Page) {
   const keys = page.getByRole('group', { name: 'Keyboard' });
@@ -44,6 +44,7 @@ test('overlapping thumbs lose no letter, and a held Backspace repeats', async ({
 });
 
 test('a hardware keyboard enters up to 30 letters, apostrophes and hyphens', async ({ page }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
   await startOnTypeScreen(page);
   const typedWord = page.getByTestId('typed-word');
   await expect(page.getByRole('textbox')).toHaveCount(0);
@@ -57,5 +58,7 @@ test('a hardware keyboard enters up to 30 letters, apostrophes and hyphens', asy
   await page.keyboard.type('w'.repeat(24));
   await expect(typedWord).toHaveText(`it'sok-${'w'.repeat(23)}`);
   await expect(typedWord).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('Only 30 letters fit.')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Only 30 letters fit.');
+  const toastBox = await getElementBox(page.getByRole('status'));
+  expect(toastBox.y + toastBox.height).toBeLessThan((await getElementBox(typedWord)).y);
 });

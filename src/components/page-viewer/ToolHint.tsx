@@ -33,7 +33,8 @@ function HintBanner({ viewer, text }: { viewer: PageViewerState; text: string })
 export function ToolHint({ viewer }: { viewer: PageViewerState }): ReactNode {
   const { selection } = viewer.wordWindow;
   const hintId = useFirstUseHint({
-    wordWindow: selection !== null && !selection.isKeyboardOpen,
+    wordWindow: selection?.status === 'placing',
+ framedWord: selection?.status === 'recognized' && !selection.isKeyboardOpen,
     tracker: viewer.tools.isTrackerOn,
     pointer: viewer.tools.isPointerOn,
   });

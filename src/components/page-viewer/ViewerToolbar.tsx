@@ -36,7 +36,7 @@ export function ViewerToolbar({ viewer }: { viewer: PageViewerState }): ReactNod
           labelVariant="caption"
           isActive={selection !== null}
           onPress={toggleWordWindow}
-          style={styles.windowButton}
+          style={[styles.button, styles.windowButton]}
         />
         <ToolButton
           label="Tracker card"
@@ -44,7 +44,7 @@ export function ViewerToolbar({ viewer }: { viewer: PageViewerState }): ReactNod
           labelVariant="caption"
           isActive={isTrackerOn}
           onPress={() => toggleTool('isTrackerOn')}
-          style={styles.trackerButton}
+          style={[styles.button, styles.trackerButton]}
         />
         <ToolButton
           label="Pointer"
@@ -52,7 +52,7 @@ export function ViewerToolbar({ viewer }: { viewer: PageViewerState }): ReactNod
           labelVariant="caption"
           isActive={isPointerOn}
           onPress={() => toggleTool('isPointerOn')}
-          style={styles.pointerButton}
+          style={[styles.button, styles.pointerButton]}
         />
       </View>
     </View>
@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   tools: { flex: 1, flexDirection: 'row' },
+  // The icons stay level when only some of the labels wrap.
+  button: { justifyContent: 'flex-start', paddingTop: 6 },
   // Widths are fixed shares, or a label that turns bold would move its neighbors.
   // None has a minimum width, which a phone would add to its share.
   windowButton: { flex: 38 },

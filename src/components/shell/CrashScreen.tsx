@@ -9,7 +9,7 @@ import { SystemColorScheme } from './SystemColorScheme';
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <SystemColorScheme>
-      <Screen footer={<Button label="Try again" icon="rotate-ccw" onPress={() => void retry()} />}>
+      <Screen footer={<Button label="Try again" icon="refresh-cw" onPress={() => void retry()} />}>
         <EmptyState
           icon="alert-circle"
           title="Something went wrong"

@@ -17,12 +17,12 @@ import { Icon } from '../Icon';
 const TOAST_DURATIONS_MS = { success: 2500, error: 6000 };
 const MAX_TEXT_SCALE = 1.25;
 
-/** A toast covers the screen's title, which leaves the content and the Back button in view. */
+/** A toast lies over the screen's header, which leaves the content and the Back button in view. */
 export function ToastHost(): ReactNode {
   const palette = usePalette();
   const { top, left, right } = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
-  const { edgePadding } = useWindowLayout();
+  const { edgePadding, isShort } = useWindowLayout();
   const pathname = usePathname();
   const message = useStore(toastStore, (state) => state.message);
 
@@ -41,7 +41,7 @@ export function ToastHost(): ReactNode {
         {message && (
           <Animated.View
             entering={FadeIn.duration(durations.fade)}
-            style={[styles.toast, { backgroundColor: isError ? palette.error : palette.text }]}
+            style={[styles.toast, isShort && styles.besideTitle, { backgroundColor: isError ? palette.error : palette.text }]}
           >
             <Icon name={isError ? 'alert-circle' : 'check'} color="background" />
             <AppText color="background" maxScale={MAX_TEXT_SCALE} style={styles.text}>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: cornerRadii.button,
   },
+  besideTitle: { alignSelf: 'flex-end' },
   text: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ const HINT_DURATION_MS = 5000;
 export const HINTS = {
   page: 'Tap a hard word',
   wordWindow: 'Tap a word, or drag the frame',
+  framedWord: 'Is this your word?',
   tracker: 'Slide the card as you read',
   pointer: 'Read up to the pointer',
 };
@@ -20,6 +21,7 @@ type HintId = keyof typeof HINTS;
 /** Speaks a hint, and returns its id for a moment, the first time that a student uses its tool. */
 export function useFirstUseHint({
   wordWindow,
+  framedWord,
   tracker,
   pointer,
 }: Record<Exclude<HintId, 'page'>, boolean>): HintId | null {
@@ -30,7 +32,7 @@ export function useFirstUseHint({
 
   useFocusEffect(
     useCallback(() => {
-      const isInUse = { page: true, wordWindow, tracker, pointer };
+      const isInUse = { page: true, wordWindow, framedWord, tracker, pointer };
       const newHintId = (Object.keys(HINTS) as HintId[]).find(
         (id) => isInUse[id] && markHintSeen(database, studentId, id),
       );
@@ -41,7 +43,7 @@ export function useFirstUseHint({
         clearTimeout(timeoutId);
         setHintId(null);
       };
-    }, [database, studentId, wordWindow, tracker, pointer]),
+    }, [database, studentId, wordWindow, framedWord, tracker, pointer]),
   );
 
   return hintId;

@@ -1,6 +1,6 @@
-/** The largest font size on a phone; a wider area raises it in proportion to its width. */
+/** The largest font size on a phone; a larger area raises it in proportion. */
 const BASE_MAX_FONT_SIZE = 160;
-const MAX_FONT_SIZE_PER_POINT = 0.28;
+const MAX_FONT_SIZE_PER_POINT = { width: 0.28, height: 0.42 };
 /** A word is wrapped only if it would otherwise be smaller than this. */
 const PREFERRED_MIN_FONT_SIZE = 64;
 const MIN_FONT_SIZE = 8;
@@ -45,7 +45,7 @@ function wrapItems(itemWidths: number[], gap: number, maxWidth: number): number[
 export function fitLines(itemWidths: number[], metrics: LineMetrics, area: Size): FittedLines {
   const largestFitByLineCount = new Map<number, FittedLines>();
   const maxItemWidth = Math.max(...itemWidths);
-  const maxFontSize = Math.max(BASE_MAX_FONT_SIZE, MAX_FONT_SIZE_PER_POINT * area.width);
+  const maxFontSize = Math.max(BASE_MAX_FONT_SIZE, Math.min(MAX_FONT_SIZE_PER_POINT.width * area.width, MAX_FONT_SIZE_PER_POINT.height * area.height));
   for (let fontSize = MIN_FONT_SIZE; fontSize <= maxFontSize; fontSize++) {
     const maxWidth = area.width / fontSize - 2 * metrics.padding;
     const lines = wrapItems(itemWidths, metrics.gap, maxWidth);
