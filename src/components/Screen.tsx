@@ -57,8 +57,15 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       ) : (
         // An edge-to-edge Android window is not resized for the keyboard.
-        <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
-          <ScrollColumn automaticallyAdjustKeyboardInsets contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={styles.fill}
+        >
+          <ScrollColumn
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
+          >
             {children}
           </ScrollColumn>
         </KeyboardAvoidingView>

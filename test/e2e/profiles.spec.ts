@@ -108,7 +108,9 @@ for (const exit of ['Close', 'browser Back']) {
   });
 }
 
-test('the avatar returns to a picker that holds a class of 35, which Settings lists last', async ({ page }) => {
+test('the avatar returns to a picker that holds a class of 35, which Settings lists last', async ({
+  page,
+}) => {
   await seedRecords(page, ({ database }) => {
     for (let index = 1; index <= 35; index++) addTestProfile(database, { name: `Reader ${index}` });
   });

@@ -34,7 +34,7 @@ export function ToolHint({ viewer }: { viewer: PageViewerState }): ReactNode {
   const { selection } = viewer.wordWindow;
   const hintId = useFirstUseHint({
     wordWindow: selection?.status === 'placing',
- framedWord: selection?.status === 'recognized' && !selection.isKeyboardOpen,
+    framedWord: selection?.status === 'recognized' && !selection.isKeyboardOpen,
     tracker: viewer.tools.isTrackerOn,
     pointer: viewer.tools.isPointerOn,
   });

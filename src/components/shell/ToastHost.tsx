@@ -41,7 +41,11 @@ export function ToastHost(): ReactNode {
         {message && (
           <Animated.View
             entering={FadeIn.duration(durations.fade)}
-            style={[styles.toast, isShort && styles.besideTitle, { backgroundColor: isError ? palette.error : palette.text }]}
+            style={[
+              styles.toast,
+              isShort && styles.besideTitle,
+              { backgroundColor: isError ? palette.error : palette.text },
+            ]}
           >
             <Icon name={isError ? 'alert-circle' : 'check'} color="background" />
             <AppText color="background" maxScale={MAX_TEXT_SCALE} style={styles.text}>

@@ -45,7 +45,13 @@ function wrapItems(itemWidths: number[], gap: number, maxWidth: number): number[
 export function fitLines(itemWidths: number[], metrics: LineMetrics, area: Size): FittedLines {
   const largestFitByLineCount = new Map<number, FittedLines>();
   const maxItemWidth = Math.max(...itemWidths);
-  const maxFontSize = Math.max(BASE_MAX_FONT_SIZE, Math.min(MAX_FONT_SIZE_PER_POINT.width * area.width, MAX_FONT_SIZE_PER_POINT.height * area.height));
+  const maxFontSize = Math.max(
+    BASE_MAX_FONT_SIZE,
+    Math.min(
+      MAX_FONT_SIZE_PER_POINT.width * area.width,
+      MAX_FONT_SIZE_PER_POINT.height * area.height,
+    ),
+  );
   for (let fontSize = MIN_FONT_SIZE; fontSize <= maxFontSize; fontSize++) {
     const maxWidth = area.width / fontSize - 2 * metrics.padding;
     const lines = wrapItems(itemWidths, metrics.gap, maxWidth);
