@@ -22,12 +22,18 @@
         --background: #fdfbf7;
         --text: #1c1917;
         background: var(--background);
+        /* A child's long press or double click would otherwise select text. */
+        -webkit-user-select: none;
+        user-select: none;
       }
       /* Two colors, so that the ring shows on a control of any color. */
       :focus-visible {
         outline: 3px solid var(--text);
         outline-offset: -1px;
         box-shadow: inset 0 0 0 3px var(--background);
+      }
+      :where(:focus-visible) {
+        border-radius: 10px;
       }
       input:focus-visible {
         outline-width: 2px;

@@ -73,7 +73,7 @@ export function ListRow({
       aria-describedby={(subtitle ?? detail) && `${id}-subtitle ${id}-detail`}
       feedback="fade"
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, styles.control]}
       {...controlProps}
     >
       {content}
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xxs,
   },
+  // Keeps the focus ring clear of the text.
+  control: { marginHorizontal: -spacing.xs, paddingHorizontal: spacing.xs },
   // A control that does not fit beside the labels wraps below them.
   content: {
     flex: 1,

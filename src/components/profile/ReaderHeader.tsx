@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { controlSizes } from '../../design/dimensions';
+import { controlSizes, cornerRadii } from '../../design/dimensions';
 import { useStudent } from '../../hooks/useStudent';
 import { ScreenHeader } from '../ScreenHeader';
 import { Touchable } from '../Touchable';
@@ -12,9 +13,13 @@ export function ReaderHeader({ title }: { title: string }): ReactNode {
   const student = useStudent();
   return (
     <ScreenHeader title={title}>
-      <Touchable label="Change reader" onPress={() => router.dismissTo('/')}>
+      <Touchable label="Change reader" onPress={() => router.dismissTo('/')} style={styles.button}>
         <Avatar profile={student} diameter={controlSizes.roundButton} />
       </Touchable>
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { borderRadius: cornerRadii.pill },
+});

@@ -39,6 +39,7 @@ export function WordActions({ entry, hasPageButton }: WordActionsProps): ReactNo
         icon={isOnCard ? 'check' : 'plus'}
         variant={isOnCard || hasPageButton ? 'secondary' : 'primary'}
         onPress={addWord}
+        isPaired={hasPageButton}
         maxLabelScale={maxLabelScale}
         style={[styles.button, styles.shrinkable]}
       />
@@ -47,6 +48,7 @@ export function WordActions({ entry, hasPageButton }: WordActionsProps): ReactNo
           label="My page"
           icon="book-open"
           onPress={goBack}
+          isPaired
           maxLabelScale={maxLabelScale}
           style={styles.button}
         />
@@ -57,6 +59,6 @@ export function WordActions({ entry, hasPageButton }: WordActionsProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { height: controlSizes.childButton, flexDirection: 'row', gap: spacing.xs },
-  button: { flexGrow: 1, paddingHorizontal: spacing.xxs, paddingVertical: 0 },
+  button: { flexGrow: 1, paddingVertical: 0 },
   shrinkable: { flexShrink: 1 },
 });

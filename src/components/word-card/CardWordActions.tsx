@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../design/dimensions';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCardWords } from '../../hooks/word-card/useCardWords';
 import { type CardWord, setWordStatus } from '../../lib/store/cardWords';
 import { removeRecord } from '../../lib/store/recordList';
 import { displayToast } from '../../lib/store/toast';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { ToolButton } from '../ToolButton';
 import { confirmRemoval } from './confirmRemoval';
-
-/** A narrower window has no room for both icons beside their labels. */
-const MIN_INLINE_ICON_WIDTH = 390;
 
 const STATUS_CHANGES = {
   practising: {
@@ -33,8 +26,6 @@ const STATUS_CHANGES = {
 export function CardWordActions({ cardWord }: { cardWord: CardWord }): ReactNode {
   const { store } = useCardWords();
   const { status, label, icon, sectionTitle } = STATUS_CHANGES[cardWord.status];
-  const { width, isShort } = useWindowLayout();
-  const ActionButton = isShort || width < MIN_INLINE_ICON_WIDTH ? ToolButton : Button;
 
   function changeStatus(): void {
     if (setWordStatus(store, cardWord.id, status)) displayToast(`Moved to “${sectionTitle}”`);
@@ -47,25 +38,8 @@ export function CardWordActions({ cardWord }: { cardWord: CardWord }): ReactNode
 
   return (
     <ButtonRow>
-      <ActionButton
-        label={label}
-        icon={icon}
-        variant="secondary"
-        style={styles.button}
-        onPress={changeStatus}
-      />
-      <ActionButton
-        label="Remove"
-        icon="trash-2"
-        variant="secondary"
-        style={styles.button}
-        onPress={removeWord}
-      />
+      <Button label={label} icon={icon} variant="secondary" isPaired onPress={changeStatus} />
+      <Button label="Remove" icon="trash-2" variant="secondary" isPaired onPress={removeWord} />
     </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // Lets both buttons share a row on a phone.
-  button: { paddingHorizontal: spacing.xxs },
-});

@@ -60,11 +60,12 @@ export const CardWordRow = memo(function CardWordRow({
   const cardStyle = { backgroundColor: useStudent().cardColor };
   return (
     <View style={[styles.slice, cardStyle, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <View style={styles.separator} />}
       <Touchable
         label={cardWord.displayWord}
         feedback="fade"
         onPress={() => onPress(cardWord)}
-        style={[styles.row, !isFirst && styles.separator]}
+        style={styles.row}
       >
         <View style={styles.labels}>
           <FittedText size={WORD_SIZE} maxWidth={cardWidth - RESERVED_WIDTH} color="cardText">
@@ -79,7 +80,7 @@ export const CardWordRow = memo(function CardWordRow({
 });
 
 const styles = StyleSheet.create({
-  slice: { paddingHorizontal: spacing.lg },
+  slice: { paddingHorizontal: spacing.sm },
   first: {
     paddingTop: spacing.xxs,
     borderTopLeftRadius: cornerRadii.card,
@@ -91,8 +92,17 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: cornerRadii.card,
     borderBottomRightRadius: cornerRadii.card,
   },
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   // A card is light in both color schemes.
-  separator: { borderTopWidth: borderWidths.hairline, borderTopColor: palettes.light.border },
+  separator: {
+    height: borderWidths.hairline,
+    marginHorizontal: spacing.sm,
+    backgroundColor: palettes.light.border,
+  },
   labels: { flex: 1, paddingVertical: spacing.xs },
 });
