@@ -31,7 +31,7 @@ export function PrivacyScreen(): ReactNode {
         <ListGroup>
           <ListRow
             title="The picture inside the Word Window"
-            subtitle="It goes to the Wordsill server, which reads the word and keeps neither the picture nor the word."
+            subtitle="It goes to the Wordsill server, which reads the word and keeps neither the picture nor the word. If the word may be broken across two lines, its other half goes too."
           />
           <ListRow
             title="A report, when you tap Send now"
