@@ -2,8 +2,11 @@ import { resolve } from 'node:path';
 
 import { getDefaultConfig } from 'expo/metro-config.js';
 
+import appConfig from '../metro.config.js';
+
 // This directory is a second project root, whose entry imports the app from the first.
-export default {
-  ...getDefaultConfig(import.meta.dirname),
-  watchFolders: [resolve(import.meta.dirname, '..')],
-};
+const config = getDefaultConfig(import.meta.dirname);
+config.watchFolders = [resolve(import.meta.dirname, '..')];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+export default config;

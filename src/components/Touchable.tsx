@@ -16,7 +16,11 @@ import { setRecentPress } from '../lib/store/recentPress';
 const DISABLED_OPACITY = 0.35;
 const PRESSED_OPACITY = 0.6;
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+// A browser runs the style's transition itself, and Reanimated's wrapper is costly to mount.
+const AnimatedPressable =
+  Platform.OS === 'web'
+    ? Pressable
+    : (Animated.createAnimatedComponent(Pressable) as typeof Pressable);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
   /** The accessible name. */
@@ -89,7 +93,7 @@ export function Touchable({
           opacity: isDisabled ? DISABLED_OPACITY : enabledOpacity,
           transform: [{ scale: isPressed && shouldScale ? PRESSED_SCALE : 1 }],
           transitionProperty: 'transform',
-          transitionDuration: isPressed ? durations.pressIn : durations.pressOut,
+          transitionDuration: `${isPressed ? durations.pressIn : durations.pressOut}ms`,
         },
       ]}
       {...platformProps}

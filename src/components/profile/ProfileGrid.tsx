@@ -20,7 +20,7 @@ interface ProfileGridProps {
 }
 
 export function ProfileGrid({ profiles, onSelect }: ProfileGridProps): ReactNode {
-  const { width, screenMargin, isShort } = useWindowLayout();
+  const { width, height, screenMargin, isShort } = useWindowLayout();
   const columnStyle = useColumnStyle();
   const gridWidth = Math.min(width, layoutSizes.maxContentWidth) - 2 * screenMargin + TILE_GAP;
   const minTileWidth = MIN_TILE_WIDTHS[profiles.length > MAX_LARGE_TILE_COUNT ? 'small' : 'large'];
@@ -31,6 +31,7 @@ export function ProfileGrid({ profiles, onSelect }: ProfileGridProps): ReactNode
       key={columnCount}
       data={profiles}
       numColumns={columnCount}
+      initialNumToRender={Math.floor(height / (sideLength + TILE_GAP))}
       contentContainerStyle={[styles.content, columnStyle]}
       columnWrapperStyle={styles.row}
       ListHeaderComponent={
