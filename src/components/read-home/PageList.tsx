@@ -7,7 +7,6 @@ import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStudent } from '../../hooks/useStudent';
-import { formatPageDate } from '../../lib/images/formatPageDate';
 import { openPageStore } from '../../lib/store/pages';
 import { EmptyPageList } from './EmptyPageList';
 import { PageListTitle } from './PageListTitle';
@@ -23,6 +22,7 @@ export function PageList({ header }: { header: ReactNode }): ReactNode {
   const { database } = useServices();
   const storedPages = useStoredValue(openPageStore(database, useStudent().id));
   const pages = useMemo(() => [...storedPages].reverse(), [storedPages]);
+  const currentTime = database.getCurrentTime();
   const [isEditing, setIsEditing] = useState(false);
   const [swipedPageId, setSwipedPageId] = useState<string | null>(null);
 
@@ -53,7 +53,7 @@ export function PageList({ header }: { header: ReactNode }): ReactNode {
       renderItem={({ item: page }) => (
         <PageRow
           page={page}
-          dateText={formatPageDate(page.createdAt, database.getCurrentTime())}
+          currentTime={currentTime}
           isDeleteVisible={isEditing || page.id === swipedPageId}
           onSwipe={selectSwipedPage}
         />

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { spacing } from '../../design/dimensions';
 import { useSwipeAction } from '../../hooks/capture/useSwipeAction';
+import { formatPageDate } from '../../lib/images/formatPageDate';
 import type { PageCapture } from '../../lib/store/pages';
 import { DELETE_BUTTON_WIDTH, DeletePageButton } from './DeletePageButton';
 import { PageCard } from './PageCard';
@@ -13,7 +14,7 @@ const ACTION_WIDTH = DELETE_BUTTON_WIDTH + spacing.xs;
 
 interface PageRowProps {
   page: PageCapture;
-  dateText: string;
+  currentTime: Date;
   isDeleteVisible: boolean;
   /** Receives the page's id after a swipe that shows Delete, and null after one that hides it. */
   onSwipe: (pageId: string | null) => void;
@@ -21,7 +22,7 @@ interface PageRowProps {
 
 export const PageRow = memo(function PageRow({
   page,
-  dateText,
+  currentTime,
   isDeleteVisible,
   onSwipe,
 }: PageRowProps): ReactNode {
@@ -35,7 +36,11 @@ export const PageRow = memo(function PageRow({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={attachGuard} testID="page-row" collapsable={false} style={styles.row}>
-        <PageCard page={page} dateText={dateText} hasChevron={!isDeleteVisible} />
+        <PageCard
+          page={page}
+          dateText={formatPageDate(page.createdAt, currentTime)}
+          hasChevron={!isDeleteVisible}
+        />
         <Animated.View style={[styles.action, actionStyle]}>
           {(isDeleteVisible || isSwiping) && <DeletePageButton page={page} />}
         </Animated.View>
