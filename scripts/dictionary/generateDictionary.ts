@@ -5,7 +5,7 @@ import { getPackedKey, packEntry, type StoredEntry } from '../../src/lib/diction
 import { getPhonemeSoundKey } from '../../src/lib/dictionary/soundKey';
 import { listPhonemes } from '../../src/lib/dictionary/soundUnits';
 import { buildEntries } from './buildEntries';
-import { getTier, rankCommonWords } from './commonness';
+import { rankCommonWords } from './commonness';
 import { isSuggestible } from './suitability';
 
 const OUTPUT_DIRECTORY = new URL('../../assets/dictionary/', import.meta.url);
@@ -44,10 +44,7 @@ function listSoundKeys(words: string[], entries: StoredEntry[]): string[] {
 
 const entries = buildEntries();
 const commonWords = rankCommonWords(entries.filter(isSuggestible));
-const rankByWord = new Map(commonWords.map((word, rank) => [word, rank]));
-const packedEntries = entries
-  .map((entry) => packEntry(entry, getTier(rankByWord.get(entry.word))))
-  .sort(compareKeys);
+const packedEntries = entries.map(packEntry).sort(compareKeys);
 
 for (const name of SHARD_NAMES) {
   writeLines(

@@ -1,6 +1,6 @@
 /**
- * The packed form of an entry is `word;sounds;tier[;lemma[;examplePhrase]]`, for example
- * `replied;rE|pl2Id;1;reply`. The lemma is omitted when it equals the word.
+ * The packed form of an entry is `word;sounds[;lemma[;examplePhrase]]`, for example
+ * `replied;rE|pl2Id;reply`. The lemma is omitted when it equals the word.
  *
  * In `sounds`, `|` separates syllables. A unit is its letter count (omitted when 1), then its
  * phoneme codes joined by `+` (`_` if silent, `^` for the e of a split digraph), then `!` if it is
@@ -11,9 +11,6 @@ import type { DictionaryEntry, SoundUnit } from './types';
 
 /** An entry before its speech texts are looked up. */
 export type StoredEntry = Omit<DictionaryEntry, 'syllableSpeechTexts'>;
-
-/** 1: about the 10,000 commonest words. 2: other everyday words. 3: rare words and most names. */
-export type CommonnessTier = 1 | 2 | 3;
 
 const FIELD_SEPARATOR = ';';
 const SYLLABLE_SEPARATOR = '|';
@@ -43,10 +40,10 @@ function packUnit({ grapheme, phoneme, linkedUnitIndex, isIrregular }: SoundUnit
   return `${letterCount}${phoneme ? codes.join('+') : silentCode}${isIrregular ? '!' : ''}`;
 }
 
-export function packEntry(entry: StoredEntry, tier: CommonnessTier): string {
+export function packEntry(entry: StoredEntry): string {
   const { word, lemma, units, examplePhrase } = entry;
   const sounds = units.map((syllable) => syllable.map(packUnit).join('')).join(SYLLABLE_SEPARATOR);
-  const fields = [word, sounds, tier];
+  const fields = [word, sounds];
   if (lemma !== word || examplePhrase) fields.push(lemma);
   if (examplePhrase) fields.push(examplePhrase);
   return fields.join(FIELD_SEPARATOR);
@@ -72,7 +69,7 @@ function unpackSyllable(packedSyllable: string, letters: string): SoundUnit[] {
 }
 
 export function unpackEntry(packedEntry: string): StoredEntry {
-  const [word, sounds, , lemma = word, examplePhrase] = packedEntry.split(FIELD_SEPARATOR);
+  const [word, sounds, lemma = word, examplePhrase] = packedEntry.split(FIELD_SEPARATOR);
   const units: SoundUnit[][] = [];
   for (const packedSyllable of sounds.split(SYLLABLE_SEPARATOR)) {
     units.push(unpackSyllable(packedSyllable, word.slice(joinGraphemes(units.flat()).length)));
@@ -90,8 +87,4 @@ export function unpackEntry(packedEntry: string): StoredEntry {
 /** Returns the lookup key of `packedEntry`. A shard is sorted by this key. */
 export function getPackedKey(packedEntry: string): string {
   return packedEntry.slice(0, packedEntry.indexOf(FIELD_SEPARATOR)).toLowerCase();
-}
-
-export function getPackedTier(packedEntry: string): CommonnessTier {
-  return Number(packedEntry.split(FIELD_SEPARATOR)[2]) as CommonnessTier;
 }

@@ -16,11 +16,11 @@ import { isVowelPhoneme, SOUNDS } from '../phonics/phonemes';
 import { createDictionary } from './createDictionary';
 import { normalizeWord } from './normalizeWord';
 import { joinGraphemes, listPhonemes } from './soundUnits';
-import { loadAllEntries, loadWordTiers } from './wordList';
+import { loadAllEntries } from './wordList';
 
 const entries = await loadAllEntries();
 const words = new Set(entries.map((entry) => entry.word));
-const tiers = await loadWordTiers();
+const lookupKeys = new Set(entries.map((entry) => entry.word.toLowerCase()));
 
 function findViolations(isValid) {
   return entries.filter((entry) => !isValid(entry)).map((entry) => entry.word);
@@ -107,7 +107,9 @@ test('the commonest one-syllable words have sounds that CMUdict or a table attes
 
 test('every word of the Dale-Chall and Spache lists is found', async () => {
   const dictionary = createDictionary();
-  for (const word of [...daleChall, ...spache].filter((listedWord) => !tiers.has(listedWord))) {
+  for (const word of [...daleChall, ...spache].filter(
+    (listedWord) => !lookupKeys.has(listedWord),
+  )) {
     expect(await dictionary.findEntries(word), word).not.toEqual([]);
   }
 });
@@ -115,7 +117,7 @@ test('every word of the Dale-Chall and Spache lists is found', async () => {
 test('every word up to SCOWL size 35 is an entry, unless it is excluded', () => {
   const missingWords = ['english', 'american', 'british']
     .flatMap((dialect) => [10, 20, 35].flatMap((size) => loadScowlWords(dialect, size)))
-    .filter((word) => !tiers.has(normalizeWord(word)) && !EXCLUDED_WORD_PATTERN.test(word))
+    .filter((word) => !lookupKeys.has(normalizeWord(word)) && !EXCLUDED_WORD_PATTERN.test(word))
     .filter((word) => !EXCLUDED_LEMMAS.includes(word.replace(/(s|ed|ing)$/, '')));
   // A misspelling of "scotches" in SCOWL.
   expect(missingWords).toEqual(['scotchs']);
@@ -125,7 +127,7 @@ describe('suitability for children', () => {
   test.each(['shit', 'bitches', 'fucking', 'bastards', 'crapped', 'squaws'])(
     '%s is not an entry',
     (word) => {
-      expect(tiers.has(word)).toBe(false);
+      expect(lookupKeys.has(word)).toBe(false);
     },
   );
 
