@@ -1,5 +1,7 @@
 import { generateSW } from 'workbox-build';
 
+import { CONTENT_HASH_PATTERN } from '../../server/routes/webApp';
+
 const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
 
 const [webDirectory] = process.argv.slice(2);
@@ -9,7 +11,7 @@ const { count, size, warnings } = await generateSW({
   // The default ignores node_modules, which is where the export puts the fonts.
   globIgnores: ['metadata.json'],
   // These names hold a content hash, so the worker may take them from the HTTP cache.
-  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  dontCacheBustURLsMatching: CONTENT_HASH_PATTERN,
   maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
   navigateFallback: 'index.html',
   navigateFallbackDenylist: [/^\/health$/],

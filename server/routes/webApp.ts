@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { rejectUnknownRoute } from '../http/errors';
 
 /** Metro puts the MD5 of a bundle's or an asset's content in its file name. */
-const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
+export const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 const FILE_URL_PATTERN = /^\/(_expo|assets)\/|^[^?]*\.\w+(\?|$)/;
 
 function setCacheControl(reply: FastifyReply, filePath: string): void {

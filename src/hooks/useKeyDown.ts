@@ -8,8 +8,8 @@ import { dialogStore } from '../lib/store/dialog';
  * Calls `handleKey` with `KeyboardEvent.key` while the screen is focused in a browser. Returning
  * true consumes the key.
  */
-export function useKeyDown(handleKey: (key: string) => boolean, isEnabled = true): void {
-  const isActive = useIsFocused() && isEnabled && Platform.OS === 'web';
+export function useKeyDown(handleKey: (key: string) => boolean): void {
+  const isActive = useIsFocused() && Platform.OS === 'web';
   const notifyKeyDown = useEffectEvent(handleKey);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
-import type { Size } from '../lib/word-layout/fitLines';
+import type { Size } from '../lib/page/types';
 
 interface MeasuredViewProps {
   ref: RefObject<View | null>;

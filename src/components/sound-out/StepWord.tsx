@@ -6,7 +6,7 @@ import { useStudent } from '../../hooks/useStudent';
 import type { DictionaryEntry } from '../../lib/dictionary/types';
 import { hasChunks } from '../../lib/phonics/cues/phonicsModels';
 import { findIrregularSpellings } from '../../lib/phonics/cues/wordSounds';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { layOutEntry } from '../../lib/word-layout/layOutWord';
 import { BLEND_ARROW_HEIGHT, BlendArrow } from './BlendArrow';
 import { PartButtons } from './PartButtons';

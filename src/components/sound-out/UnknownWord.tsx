@@ -7,7 +7,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useSpokenMessage } from '../../hooks/useSpokenMessage';
 import { useStudent } from '../../hooks/useStudent';
 import { planSpellingCues } from '../../lib/phonics/cues/planCues';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { layOutWord, type WordLayout } from '../../lib/word-layout/layOutWord';
 import { Button } from '../Button';
 import { FittedText } from '../FittedText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../design/dimensions';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { FittedText } from '../FittedText';
 
 /** Fixed, so that a new caption never moves the word. */

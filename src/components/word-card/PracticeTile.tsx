@@ -8,7 +8,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { useStudent } from '../../hooks/useStudent';
 import type { Practice } from '../../hooks/word-card/usePractice';
 import { SILENT_PART_INDEX, type Tile } from '../../lib/phonics/cues/planPractice';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Practice } from '../../hooks/word-card/usePractice';
 import type { DictionaryEntry } from '../../lib/dictionary/types';
 import { splitIntoTiles } from '../../lib/phonics/cues/planPractice';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { layOutChunkTiles, layOutSoundTiles } from '../../lib/word-layout/layOutTiles';
 import { PracticeTile } from './PracticeTile';
 

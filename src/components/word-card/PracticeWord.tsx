@@ -4,7 +4,7 @@ import { useStudent } from '../../hooks/useStudent';
 import { usePractice } from '../../hooks/word-card/usePractice';
 import type { DictionaryEntry } from '../../lib/dictionary/types';
 import type { CardWord } from '../../lib/store/cardWords';
-import type { Size } from '../../lib/word-layout/fitLines';
+import type { Size } from '../../lib/page/types';
 import { layOutEntry } from '../../lib/word-layout/layOutWord';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

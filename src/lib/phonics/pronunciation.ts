@@ -1,3 +1,4 @@
+import { listPhonemes } from '../dictionary/soundUnits';
 import type { DictionaryEntry } from '../dictionary/types';
 
 /**
@@ -5,9 +6,7 @@ import type { DictionaryEntry } from '../dictionary/types';
  * counts once, so the result does not depend on where the dictionary splits the word.
  */
 export function getPronunciation(entry: DictionaryEntry): string {
-  return entry.units
-    .flat()
-    .flatMap((unit) => unit.phoneme.match(/\w+/g) ?? [])
+  return listPhonemes(entry.units.flat())
     .filter((phoneme, index, phonemes) => phoneme !== phonemes[index - 1])
     .join(' ');
 }

@@ -1,3 +1,5 @@
+import type { Size } from '../page/types';
+
 /** The largest font size on a phone; a larger area raises it in proportion. */
 const BASE_MAX_FONT_SIZE = 160;
 const MAX_FONT_SIZE_PER_POINT = { width: 0.28, height: 0.42 };
@@ -6,11 +8,6 @@ const PREFERRED_MIN_FONT_SIZE = 64;
 const MIN_FONT_SIZE = 8;
 /** A word is easier to read unbroken, so one more line must enlarge it by this factor. */
 const MIN_WRAP_GAIN = 1.2;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** All in ems. */
 export interface LineMetrics {

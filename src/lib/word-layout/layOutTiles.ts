@@ -1,4 +1,5 @@
-import { fitLines, type FittedLines, type LineMetrics, type Size } from './fitLines';
+import type { Size } from '../page/types';
+import { fitLines, type FittedLines, type LineMetrics } from './fitLines';
 import { measureText } from './measureText';
 
 // Lengths in ems. The space below a line's tiles holds the pointer to the next tile.

@@ -1,5 +1,6 @@
 import type { DictionaryEntry } from '../dictionary/types';
-import { fitLines, type Size } from './fitLines';
+import type { Size } from '../page/types';
+import { fitLines } from './fitLines';
 import { measureText } from './measureText';
 
 // Lengths in ems. A line is a row of letter cells, above a row for their marks.
